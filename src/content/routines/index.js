@@ -1,0 +1,3 @@
+export { BODY_PARTS, BODY_PICTURE_ID } from './bodyParts';
+export { SAFETY_CARDS } from './safetyCards';
+export { TASKS } from './tasks';
