@@ -1,0 +1,6 @@
+export {
+  formatCount,
+  formatNativeNumeral,
+  formatSinoNumeral,
+} from './numerals';
+export { attachCopula, attachParticle } from './particles';
