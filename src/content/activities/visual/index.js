@@ -1,0 +1,3 @@
+import shape from './shape';
+
+export default [shape];

@@ -1,0 +1,4 @@
+export * from './geometry';
+export * from './layers';
+export * from './layouts';
+export * from './palette';

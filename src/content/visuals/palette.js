@@ -1,0 +1,23 @@
+/** Colours of learning content. They are stimuli, so they do not follow the interface theme. */
+export const PALETTE = {
+  ink: '#3F3D8C',
+  outline: '#37474F',
+  shadow: '#37474F',
+  border: '#B4BDCA',
+  paper: '#FFFFFF',
+  blank: '#FFF6DB',
+  highlight: '#F8732B',
+  dot: '#028BD3',
+  sky: '#DDF1FD',
+  grass: '#CDEBB0',
+  floor: '#F3E3CB',
+  red: '#E53935',
+  orange: '#FB8C00',
+  yellow: '#FDD835',
+  green: '#2FA84F',
+  blue: '#1E74E0',
+  purple: '#8E44C9',
+  pink: '#FF9EC4',
+  brown: '#87552F',
+  black: '#26282B',
+};
