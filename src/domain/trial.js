@@ -1,6 +1,6 @@
 /**
  * The trial reducer: the prompt hierarchy, timing and outcomes of one scored run.
- * Every event carries `at` (monotonic ms) and `responseTimeoutMs` (see `getResponseTimeoutMs`).
+ * Every event carries `at` (monotonic ms).
  */
 import {
   getCurrentItem,
@@ -26,10 +26,9 @@ import {
 } from './trialTransitions';
 
 /** The interval at which an expired response timer checks whether a hold has ended. */
-export const HOLD_CHECK_MS = 100;
+const HOLD_CHECK_MS = 100;
 
 export const TrialEvent = {
-  START: 'start',
   /** Carries `choiceIndex`. */
   SELECT: 'select',
   HELP: 'help',
@@ -39,6 +38,7 @@ export const TrialEvent = {
   /** Carries `isHolding`. */
   TIMEOUT: 'timeout',
   PAUSE: 'pause',
+  /** Also starts the run, since a new state is paused. */
   RESUME: 'resume',
   /** Leaves the unattended phase. */
   CONTINUE: 'continue',
@@ -48,10 +48,6 @@ export const TrialEvent = {
   ADULT_TOGGLE_WAIT: 'adultToggleWait',
   ADULT_VOID: 'adultVoid',
 };
-
-function handleStart(state, { at }) {
-  return state.phase === Phase.IDLE ? startNextItem(state, at) : state;
-}
 
 function handleSelect(state, { choiceIndex, at }) {
   if (at < state.inputBlockedUntil || !isChoiceSelectable(state, choiceIndex)) {
@@ -93,19 +89,16 @@ function handleAudioEnd(state, event) {
   const containsInstruction =
     state.audio.kind === 'instruction' ||
     state.promptLevel === PromptLevel.REPEAT;
-  return restartTimer(
-    {
-      ...state,
-      audio: null,
-      hasAudioPlayed:
-        state.hasAudioPlayed ||
-        (containsInstruction && event.status === 'finished'),
-      hasAudioFailed:
-        state.hasAudioFailed ||
-        (containsInstruction && event.status === 'missing'),
-    },
-    event,
-  );
+  return restartTimer({
+    ...state,
+    audio: null,
+    hasAudioPlayed:
+      state.hasAudioPlayed ||
+      (containsInstruction && event.status === 'finished'),
+    hasAudioFailed:
+      state.hasAudioFailed ||
+      (containsInstruction && event.status === 'missing'),
+  });
 }
 
 function handleResponseTimeout(state, { isHolding, at }) {
@@ -123,9 +116,9 @@ function handleTimeout(state, event) {
   }
   switch (state.phase) {
     case Phase.MEMORIZE:
-      return restartTimer({ ...state, phase: Phase.DELAY }, event);
+      return restartTimer({ ...state, phase: Phase.DELAY });
     case Phase.DELAY:
-      return restartTimer(showChoices(state, event.at), event);
+      return restartTimer(showChoices(state, event.at));
     case Phase.RESPOND:
       return handleResponseTimeout(state, event);
     default:
@@ -152,7 +145,7 @@ function handleResume(state, event) {
   }
   return isTrialOpen(state)
     ? presentItem(resumed, event.at)
-    : restartTimer(resumed, event);
+    : restartTimer(resumed);
 }
 
 function handleContinue(state, { at }) {
@@ -164,7 +157,7 @@ function handleContinue(state, { at }) {
 function handleVoiceChange(state, event) {
   return event.hasVoice === state.hasVoice
     ? state
-    : restartTimer({ ...state, hasVoice: event.hasVoice }, event);
+    : restartTimer({ ...state, hasVoice: event.hasVoice });
 }
 
 function handleAdultAssist(state, event) {
@@ -180,11 +173,8 @@ function handleAdultAssist(state, event) {
   });
 }
 
-function handleAdultToggleWait(state, event) {
-  return restartTimer(
-    { ...markInput(state), isWaiting: !state.isWaiting },
-    event,
-  );
+function handleAdultToggleWait(state) {
+  return restartTimer({ ...markInput(state), isWaiting: !state.isWaiting });
 }
 
 function handleAdultVoid(state, { at }) {
@@ -202,7 +192,6 @@ function handleAdultVoid(state, { at }) {
 }
 
 const HANDLERS = {
-  [TrialEvent.START]: handleStart,
   [TrialEvent.SELECT]: handleSelect,
   [TrialEvent.HELP]: handleHelp,
   [TrialEvent.REPLAY]: handleReplay,

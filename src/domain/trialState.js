@@ -31,6 +31,7 @@ export const INITIAL_ITEM_STATE = {
 
 /**
  * `audio` and `timer` are requests to the caller: a new object starts one and null cancels it.
+ * A timer is `{durationMs}` or `{isResponseTimeout: true}` (see `getResponseTimeoutMs`).
  * `results[itemIndex]` holds the Trial fields of an item that was completed since this call.
  */
 export function createTrialState({
@@ -50,7 +51,7 @@ export function createTrialState({
     results: items.map(() => null),
     canVoidPrevious: false,
     unattendedCount: 0,
-    isPaused: false,
+    isPaused: true,
     inputBlockedUntil: 0,
     audio: null,
     timer: null,

@@ -9,39 +9,39 @@ import {
   PromptLevel,
 } from './trialState';
 
-export const INPUT_BLOCK_MS = 500;
-export const SAMPLE_EXPOSURE_MS = 2000;
-export const FEEDBACK_MS = 700;
+const INPUT_BLOCK_MS = 500;
+const SAMPLE_EXPOSURE_MS = 2000;
+const FEEDBACK_MS = 700;
 /** Gives an adult time to correct the Trial, or a child time to see feedback that has no audio. */
-export const EXTENDED_FEEDBACK_MS = 2000;
+const EXTENDED_FEEDBACK_MS = 2000;
 
 const MAX_UNATTENDED_COUNT = 2;
 
-function getTimerDurationMs(state, responseTimeoutMs) {
+function createTimer(state) {
   const item = getCurrentItem(state);
   switch (state.phase) {
     case Phase.MEMORIZE:
-      return item.sample ? SAMPLE_EXPOSURE_MS : 0;
+      return { durationMs: item.sample ? SAMPLE_EXPOSURE_MS : 0 };
     case Phase.DELAY:
-      return item.recallDelayMs;
+      return { durationMs: item.recallDelayMs };
     case Phase.RESPOND:
-      return state.hasVoice ? responseTimeoutMs : null;
+      return state.hasVoice ? { isResponseTimeout: true } : null;
     case Phase.FEEDBACK:
-      return state.hasAdult || !state.hasVoice
-        ? EXTENDED_FEEDBACK_MS
-        : FEEDBACK_MS;
+      return {
+        durationMs:
+          state.hasAdult || !state.hasVoice
+            ? EXTENDED_FEEDBACK_MS
+            : FEEDBACK_MS,
+      };
     default:
       return null;
   }
 }
 
 /** Starts the timer of the current phase, unless audio, a pause or a waiting adult suspends it. */
-export function restartTimer(state, { responseTimeoutMs }) {
+export function restartTimer(state) {
   const isSuspended = state.audio !== null || state.isPaused || state.isWaiting;
-  const durationMs = isSuspended
-    ? null
-    : getTimerDurationMs(state, responseTimeoutMs);
-  return { ...state, timer: durationMs === null ? null : { durationMs } };
+  return { ...state, timer: isSuspended ? null : createTimer(state) };
 }
 
 /** `kind` is 'instruction', 'prompt' or 'feedback'. */

@@ -121,7 +121,7 @@ describe('timing', () => {
   it.each([AUDIO_END, AUDIO_MISSING])(
     'starts the timer when the audio is $status',
     event => {
-      expect(playRun([event]).timer).toEqual({ durationMs: 10000 });
+      expect(playRun([event]).timer).toEqual({ isResponseTimeout: true });
     },
   );
 
@@ -276,7 +276,7 @@ describe('missing audio', () => {
 
     expect(
       playRun([AUDIO_MISSING, install], { hasVoice: false }).timer,
-    ).toEqual({ durationMs: 10000 });
+    ).toEqual({ isResponseTimeout: true });
   });
 
   it.each([

@@ -45,7 +45,7 @@ describe('adult wait', () => {
 
   it('restarts the timer on the second press', () => {
     expect(playWithAdult([AUDIO_END, TOGGLE_WAIT, TOGGLE_WAIT]).timer).toEqual({
-      durationMs: 10000,
+      isResponseTimeout: true,
     });
   });
 

@@ -1,8 +1,6 @@
 import { reduceTrial, TrialEvent } from '../../src/domain/trial';
 import { createTrialState } from '../../src/domain/trialState';
 
-export const RESPONSE_TIMEOUT_MS = 10000;
-
 export const CORRECT = { type: TrialEvent.SELECT, choiceIndex: 1 };
 export const WRONG = { type: TrialEvent.SELECT, choiceIndex: 2 };
 export const AUDIO_END = { type: TrialEvent.AUDIO_END, status: 'finished' };
@@ -36,18 +34,9 @@ export function createItems(overrides) {
 export function traceRun(events, { item, ...options } = {}) {
   const states = [createTrialState({ items: createItems(item), ...options })];
   let at = 0;
-  for (const event of [
-    { type: TrialEvent.START, afterMs: 0 },
-    ...events.flat(),
-  ]) {
+  for (const event of [{ ...RESUME, afterMs: 0 }, ...events.flat()]) {
     at += event.afterMs ?? 1000;
-    states.push(
-      reduceTrial(states.at(-1), {
-        responseTimeoutMs: RESPONSE_TIMEOUT_MS,
-        ...event,
-        at,
-      }),
-    );
+    states.push(reduceTrial(states.at(-1), { ...event, at }));
   }
   return states.slice(1);
 }
