@@ -1,0 +1,10 @@
+module.exports = {
+  ...require('./colors'),
+  ...require('./figures'),
+  ...require('./head'),
+  ...require('./limbs'),
+  ...require('./marks'),
+  ...require('./props'),
+  ...require('./scenes'),
+  ...require('./shapes'),
+};

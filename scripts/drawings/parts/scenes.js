@@ -1,0 +1,124 @@
+const { COLORS } = require('./colors');
+const { POSES, drawBust, drawFigure } = require('./figures');
+const { drawHead } = require('./head');
+const { drawForearm, drawHand } = require('./limbs');
+const { drawCheck, drawRays } = require('./marks');
+const { drawBubble, drawFoam } = require('./props');
+const {
+  drawLine,
+  drawPath,
+  drawRect,
+  mirrorLayers,
+  transformLayers,
+} = require('./shapes');
+
+/** Draws `layers` and their mirror image about the picture's vertical centre line. */
+const drawWithReflection = (...layers) => [layers, mirrorLayers(layers)];
+
+/** A bed seen from the side, with `person` under the blanket. */
+const drawPersonInBed = ({ person, face }) => [
+  drawRect(3, 30, 5, 38, COLORS.wood, 2),
+  drawRect(64, 46, 5, 22, COLORS.wood, 2),
+  drawRect(8, 53, 56, 9, COLORS.white),
+  drawRect(8, 40, 24, 14, COLORS.white, 6),
+  drawHead({ x: 23, y: 37, scale: 1.02, angle: -35, person, face }),
+  drawPath('M28 58Q29 44 39 39Q58 38 64 47V58Z', COLORS.purple),
+  drawPath('M28 58Q29 44 39 39L44 39Q35 46 34 58Z', COLORS.white),
+];
+
+const drawSoapyHands = () => [
+  drawForearm('62,63 41,38 open -122', { scale: 2.3 }),
+  drawForearm('10,63 31,40 open -52', { scale: 2.3 }),
+  drawFoam(36, 42, 1.5),
+  drawFoam(19, 22, 1),
+  drawFoam(53, 45, 0.9),
+  drawBubble(57, 13, 1),
+  drawBubble(36, 9, 0.8),
+  drawBubble(9, 36, 0.8),
+];
+
+const drawCoveredEars = face => [
+  drawBust({
+    face,
+    leftArm: '12,46 19,29 flat -85',
+    rightArm: '60,46 53,29 flat -95',
+  }),
+  drawWithReflection(
+    drawLine(
+      'M3 9l5 1l-1 4l5 2M2 22l4 -2l2 4l4 -1M2 35l3 -4l3 2l3 -3',
+      COLORS.darkRed,
+      1.9,
+    ),
+  ),
+];
+
+const drawShrug = face =>
+  drawBust({
+    face,
+    tilt: -8,
+    leftArm: '18,57 11,47 open -135',
+    rightArm: '54,57 61,47 open -45',
+  });
+
+const drawCrossedArms = face =>
+  drawBust({ face, leftArm: '21,63 48,46 flat', rightArm: '51,63 24,46 flat' });
+
+/** A large palm held up in front of the body. */
+const drawRaisedPalm = face => [
+  drawBust({ x: 26, face, rightArm: '48,60 53,48' }),
+  drawHand({ x: 53, y: 43, angle: -88, scale: 2.3 }),
+];
+
+/** The main character at `x` 18 faces another child, who is drawn with `otherPose` and then mirrored. */
+const drawTwoChildren = (pose, otherPose) => [
+  mirrorLayers(drawFigure({ x: 17, turn: 1, person: 'friend', ...otherPose })),
+  drawFigure({ x: 17, turn: 1, ...pose }),
+];
+
+const drawInjuredKnee = () => [
+  drawFigure({
+    head: '24,22',
+    hip: '22,56',
+    turn: 1,
+    face: 'crying',
+    leftArm: '26,46 35,46 flat',
+    rightArm: '34,37 41,38',
+    leftLeg: '43,46 52,62',
+    rightLeg: '42,62 60,63',
+  }),
+  drawPath('M39 43Q44 39 48 45L50 50L44 53L41 50Z', COLORS.skin),
+  drawLine('M42.5 46l3 -1.5M44 49l3 -1.5', COLORS.darkRed, 2),
+  drawRays(45, 46, 9, [-70, -35, 0], COLORS.darkRed),
+];
+
+const drawOutstretchedArms = face =>
+  drawFigure({
+    face,
+    leftArm: '21,26 15,15 open',
+    rightArm: '51,26 57,15 open',
+  });
+
+const drawCheckedBox = (x, y) =>
+  transformLayers(
+    { x, y },
+    drawRect(-5, -5, 10, 10, COLORS.white),
+    drawCheck(1, -1, 0.7),
+  );
+
+const drawWalkingChild = (x, options) =>
+  drawFigure({ ...POSES.getWalking(x), ...options });
+
+module.exports = {
+  drawCheckedBox,
+  drawCoveredEars,
+  drawCrossedArms,
+  drawInjuredKnee,
+  drawOutstretchedArms,
+  drawPersonInBed,
+  drawRaisedPalm,
+  drawShrug,
+  drawSoapyHands,
+  drawTwoChildren,
+  drawWalkingChild,
+  drawWithReflection,
+};
