@@ -1,0 +1,41 @@
+const path = require('node:path');
+const { defineConfig } = require('@playwright/test');
+const { launchOptions } = require('./e2e/support/browser');
+
+// Workers inherit the id. It keeps the files and databases of overlapping runs apart.
+process.env.E2E_RUN_ID ??= String(process.pid);
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+function defineScreenshotProject(name, use) {
+  return { name, testDir: 'e2e/screenshots', use };
+}
+
+module.exports = defineConfig({
+  globalSetup: require.resolve('./e2e/support/globalSetup'),
+  outputDir: path.join(__dirname, 'test-results', process.env.E2E_RUN_ID),
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    hasTouch: true,
+    launchOptions,
+    locale: 'ko-KR',
+    screenshot: 'only-on-failure',
+    viewport: PHONE_VIEWPORT,
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
+    defineScreenshotProject('phone', { viewport: PHONE_VIEWPORT }),
+    defineScreenshotProject('small', {
+      viewport: { width: 360, height: 640 },
+      studentSettings: { textScale: 200, highContrast: true },
+    }),
+    defineScreenshotProject('tablet', {
+      viewport: { width: 1180, height: 820 },
+    }),
+  ],
+});
