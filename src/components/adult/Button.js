@@ -1,0 +1,70 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStyles, useTheme } from '../../hooks/useTheme';
+import { ADULT_TARGET_SIZE, RADII } from '../../theme';
+import Gradient from '../Gradient';
+import Icon from '../Icon';
+import Text from '../Text';
+import Touchable from './Touchable';
+
+const LABEL_COLORS = {
+  primary: 'onPrimary',
+  outline: 'primary',
+  plain: 'primary',
+  danger: 'onPrimary',
+};
+
+/** A pill button. `variant` is primary, outline, plain or danger. */
+export default function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isCompact = false,
+  isBusy = false,
+  disabled = false,
+  ...touchableProps
+}) {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const Pill = variant === 'primary' ? Gradient : View;
+  const color = LABEL_COLORS[variant];
+  return (
+    <Touchable
+      label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      {...touchableProps}
+    >
+      <Pill style={[styles.pill, styles[variant], isCompact && styles.compact]}>
+        {isBusy && <ActivityIndicator color={colors[color]} />}
+        {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
+        <Text
+          variant={isCompact ? 'label' : 'bodyStrong'}
+          color={color}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </Pill>
+    </Touchable>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    pill: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 8,
+      minHeight: 52,
+      paddingHorizontal: 20,
+      paddingVertical: 8,
+      borderRadius: RADII.large + 4,
+    },
+    compact: { minHeight: ADULT_TARGET_SIZE, paddingHorizontal: 14, gap: 4 },
+    outline: { borderWidth: 1.5, borderColor: colors.primary },
+    danger: { backgroundColor: colors.error },
+    label: { flexShrink: 1 },
+  });

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { CHILD_TARGET_SIZE, RADII } from '../../theme';
+import Gradient from '../Gradient';
+import Icon from '../Icon';
+import Picture from '../Picture';
+import Selectable from '../selection/Selectable';
+import Text from '../Text';
+
+/** A child's wide control: `pictureId` or `icon`, then its label. `variant` is primary or card. */
+export default function PillButton({
+  label,
+  pictureId,
+  icon,
+  variant = 'primary',
+  ...selectableProps
+}) {
+  const { surface } = useTheme();
+  const isPrimary = variant === 'primary';
+  const Pill = isPrimary ? Gradient : View;
+  const color = isPrimary ? 'onPrimary' : 'text';
+  return (
+    <Selectable label={label} {...selectableProps}>
+      <Pill
+        style={[
+          styles.pill,
+          !isPrimary && surface,
+          selectableProps.disabled && styles.disabled,
+        ]}
+      >
+        {pictureId && (
+          <Picture pictureId={pictureId} imageStyle="realistic" size={38} />
+        )}
+        {icon && <Icon name={icon} size={28} color={color} />}
+        <Text
+          variant="childLabel"
+          size={21}
+          maxScale={1.4}
+          color={color}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </Pill>
+    </Selectable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    minHeight: CHILD_TARGET_SIZE,
+    paddingHorizontal: 20,
+    paddingVertical: 6,
+    borderRadius: RADII.pill,
+  },
+  label: { flexShrink: 1 },
+  disabled: { opacity: 0.4 },
+});

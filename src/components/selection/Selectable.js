@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelectionTarget } from '../../hooks/useSelection';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+/**
+ * A child's control, which works with every access method. Controls with the
+ * same `scanGroup` are one scan step. `isPlainTouch` takes a tap under every
+ * method and is never scanned.
+ */
+export default function Selectable({
+  label,
+  onSelect,
+  scanGroup,
+  isPlainTouch = false,
+  disabled = false,
+  style,
+  children,
+  ...viewProps
+}) {
+  const { ref, isPressed } = useSelectionTarget({
+    onSelect,
+    scanGroup,
+    isPlainTouch,
+    disabled,
+  });
+  return (
+    <View
+      ref={ref}
+      accessible
+      role="button"
+      aria-label={label}
+      aria-disabled={disabled}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={disabled ? undefined : () => onSelect()}
+      collapsable={false}
+      style={[style, isPressed && styles.pressed]}
+      {...viewProps}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.8, transform: [{ scale: 0.96 }] },
+});

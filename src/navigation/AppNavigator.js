@@ -1,0 +1,48 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { ROUTES } from './routeNames';
+import { ADULT_SCREENS, CHILD_SCREENS, ENTRY_SCREENS } from './screens';
+
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false };
+const DOCUMENT_TITLE = { enabled: false };
+
+// A child's targets never move under a finger, and an edge swipe never leaves a screen.
+const CHILD_SCREEN_OPTIONS = { animation: 'none', gestureEnabled: false };
+
+function renderScreens(loaders) {
+  return Object.entries(loaders).map(([name, getComponent]) => (
+    <Stack.Screen key={name} name={name} getComponent={getComponent} />
+  ));
+}
+
+/** Launches on Today, or on Sign-in when the device has no profile. */
+export default function AppNavigator({ isSignedIn }) {
+  const navigationRef = useNavigationContainerRef();
+
+  useEffect(() => {
+    if (!isSignedIn && navigationRef.isReady()) {
+      navigationRef.reset({ routes: [{ name: ROUTES.signIn }] });
+    }
+  }, [isSignedIn, navigationRef]);
+
+  return (
+    <NavigationContainer ref={navigationRef} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator
+        initialRouteName={isSignedIn ? ROUTES.today : ROUTES.signIn}
+        screenOptions={SCREEN_OPTIONS}
+      >
+        <Stack.Group screenOptions={CHILD_SCREEN_OPTIONS}>
+          {renderScreens(CHILD_SCREENS)}
+        </Stack.Group>
+        {renderScreens(ENTRY_SCREENS)}
+        {renderScreens(ADULT_SCREENS)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

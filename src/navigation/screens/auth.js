@@ -1,0 +1,5 @@
+import { ROUTES } from '../routeNames';
+
+export default {
+  [ROUTES.signIn]: () => require('../../screens/auth/SignInScreen').default,
+};

@@ -1,0 +1,14 @@
+import auth from './auth';
+import home from './home';
+
+export const CHILD_SCREENS = {
+  ...home,
+};
+
+/** Screens for an adult that need no gate. */
+export const ENTRY_SCREENS = {
+  ...auth,
+};
+
+/** Screens behind the adult gate. */
+export const ADULT_SCREENS = {};
