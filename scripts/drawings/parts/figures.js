@@ -58,8 +58,9 @@ function drawBust({
       PEOPLE[person].hasTie && transformLayers({ y: 43.5 }, TIE),
     ),
     drawHead({ x, y: 24, scale: 1.2, angle: tilt, person, ...headOptions }),
+    arms.map(({ sleeve }) => sleeve),
     held,
-    arms.map(({ arm }) => arm),
+    arms.map(({ bareArm }) => bareArm),
   ];
 }
 
@@ -139,7 +140,7 @@ function drawFigure({
   return [
     left.base,
     right.base,
-    turn ? right.arm : '',
+    turn ? [right.sleeve, right.bareArm] : '',
     drawLegs({
       hip: hipPoint,
       spineAngle,
@@ -165,9 +166,11 @@ function drawFigure({
       face,
       turn,
     }),
+    turn ? '' : right.sleeve,
+    left.sleeve,
     held,
-    turn ? '' : right.arm,
-    left.arm,
+    turn ? '' : right.bareArm,
+    left.bareArm,
   ];
 }
 

@@ -66,6 +66,10 @@ const MOUTHS = {
 };
 const TEARS = drawSymmetric(drawLine('M6 3.4Q8 6 7.6 11', COLORS.blue, 2.6));
 const TEARDROP = drawDrop(7.5, 6.4, 0.5);
+const DEEP_BLUSH = drawSymmetric(
+  drawDot(8, 5.6, 3, COLORS.blush) +
+    drawLine('M7.2 4.4l-0.8 2.4M9.4 4.4l-0.8 2.4', COLORS.red, 0.8),
+);
 const PUFFED_CHEEKS = drawSymmetric(
   drawPath('M12.5 2.5C17 6 14 13 6.5 11.2', COLORS.skin) +
     drawDot(9.2, 6.2, 3.4, COLORS.blush) +
@@ -79,6 +83,7 @@ const EXPRESSIONS = {
   content: [EYES.smiling, MOUTHS.smile],
   calm: [EYES.closed, MOUTHS.smile],
   neutral: [EYES.open, MOUTHS.flat],
+  watching: [EYES.wide, MOUTHS.smile],
   openMouth: [EYES.open, MOUTHS.open],
   singing: [EYES.smiling, MOUTHS.open],
   blowing: [EYES.closed, MOUTHS.round],
@@ -101,6 +106,7 @@ const EXPRESSIONS = {
   sleepy: [EYES.closed, MOUTHS.open],
   tired: [EYES.drooping + BROWS.worried, MOUTHS.wail],
   bored: [EYES.drooping, MOUTHS.flat],
+  shy: [EYES.closed + BROWS.worried, MOUTHS.smile + DEEP_BLUSH],
   dizzy: [EYES.spiral, MOUTHS.wavy],
 };
 

@@ -32,8 +32,8 @@ const HAND_SHAPES = {
     'M1 -2.6H6.8',
     'M-1.4 -2L1.4 -5.4',
   ],
-  fist: [...CURLED_FINGERS, 'M1 -2.6H3.4'],
-  point: [...CURLED_FINGERS, 'M1 -2.4H8.8'],
+  fist: [...CURLED_FINGERS, 'M1 -2.6H3.4', 'M-1.6 -2.2L0.8 -4'],
+  point: [...CURLED_FINGERS, 'M1 -2.4H8.6', 'M-1.4 -2L1 -5.6'],
   thumb: [...CURLED_FINGERS, 'M1 -2.4H3.4', 'M-0.8 -2L-0.4 -7.4'],
   pinch: [...CURLED_FINGERS, 'M1 -2.4Q4 -4.6 8 -3', 'M1 1Q5 1.8 8 0.6'],
 };
@@ -84,7 +84,7 @@ function drawBareArm(joints, { pose, width, handScale, side }) {
 
 /**
  * Builds an arm from `pose`: `'elbow palm [hand shape] [hand angle]'`, such as `'18,56 28,52 open -90'`.
- * `side` is -1 for the picture's left. `base` goes behind the torso and `arm` in front of it.
+ * `side` is -1 for the picture's left. `base` goes behind the torso; `sleeve` and `bareArm` go in front of it.
  */
 function buildArm({ shoulder, pose, side, color, width, handScale }) {
   const [elbow, palm] = parsePoints(pose);
@@ -94,19 +94,19 @@ function buildArm({ shoulder, pose, side, color, width, handScale }) {
   const cuff = offsetPoint(shoulder, angle, sleeveLength);
   return {
     base: drawCircle(shoulder.x, shoulder.y, radius, color),
-    arm: [
+    sleeve: [
       drawDot(shoulder.x, shoulder.y, radius - 0.85, color),
       transformLayers(
         { ...shoulder, angle },
         drawPath(`M0 ${-radius}H${sleeveLength}V${radius}H0`, color),
       ),
-      drawBareArm([offsetPoint(cuff, angle, 0.8), elbow, palm], {
-        pose,
-        width,
-        handScale,
-        side,
-      }),
     ],
+    bareArm: drawBareArm([offsetPoint(cuff, angle, 0.8), elbow, palm], {
+      pose,
+      width,
+      handScale,
+      side,
+    }),
   };
 }
 

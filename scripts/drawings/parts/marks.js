@@ -55,10 +55,10 @@ const drawOutlinedGlyph = (pathData, color, width) => [
   drawLine(pathData, color, width),
 ];
 
+const BOLT_PATH = 'M1 -6L-4 1H-0.6L-1.6 6.5L4 -1.4H0.5L3.4 -6Z';
 const drawBolt = createProp(
-  removeOutline(
-    drawPath('M1 -6L-4 1H-0.6L-1.6 6.5L4 -1.4H0.5L3.4 -6Z', COLORS.darkRed),
-  ),
+  drawLine(BOLT_PATH, COLORS.white, 1.6),
+  removeOutline(drawPath(BOLT_PATH, COLORS.darkRed)),
 );
 
 /** Speech bubble 30 x 24 around its origin, with the tail at the lower left. */
@@ -145,8 +145,8 @@ module.exports = {
     drawDot(4, 3, 2.8, COLORS.navy),
   ),
   drawPainSpot: createProp(
-    `<g opacity="0.45">${drawDot(0, 0, 7, COLORS.red)}</g>`,
-    drawDot(0, 0, 4, COLORS.darkRed),
+    `<g opacity="0.6">${drawDot(0, 0, 7, COLORS.red)}</g>`,
+    drawLine('M-7 0A7 7 0 0 0 7 0A7 7 0 0 0 -7 0', COLORS.darkRed, 1.6),
   ),
   drawHighlightRing: createProp(
     drawLine('M-10 0A10 10 0 0 0 10 0A10 10 0 0 0 -10 0', COLORS.orange, 2.4),

@@ -44,6 +44,14 @@ const PEOPLE = {
     shirt: COLORS.amber,
     pants: COLORS.brown,
   }),
+  // Acts in the pictures of harm, so that they accuse no named person.
+  stranger: createPerson({
+    hair: SIDE_PART,
+    hairColor: COLORS.darkGray,
+    shirt: COLORS.gray,
+    pants: COLORS.darkGray,
+    shoes: COLORS.darkGray,
+  }),
   baby: createPerson({ hair: TUFT, shirt: COLORS.yellow, pants: COLORS.lime }),
   brother: createPerson({ hair: SIDE_PART, shirt: COLORS.teal }),
   sister: createPerson({

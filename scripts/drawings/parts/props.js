@@ -68,7 +68,7 @@ module.exports = {
     drawLine('M5 -1.5L12 -2.8M5 2.5L10 1.6', COLORS.white),
   ),
   drawToothbrush: createProp(
-    drawRect(-1, -5.5, 9, 5, COLORS.white, 1),
+    drawRect(-1, -5.5, 9, 5, COLORS.sky, 1),
     drawLine('M2 -5V-1M5 -5V-1', COLORS.ink, 0.7),
     drawTube('M-0.5 0.8H26', COLORS.lime, 2),
   ),

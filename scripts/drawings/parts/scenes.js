@@ -1,15 +1,15 @@
 const { COLORS } = require('./colors');
 const { POSES, drawBust, drawFigure } = require('./figures');
 const { drawHead } = require('./head');
-const { drawForearm, drawHand } = require('./limbs');
-const { drawCheck, drawRays } = require('./marks');
+const { drawForearm, drawHand, drawShoe } = require('./limbs');
+const { drawRays } = require('./marks');
 const { drawBubble, drawFoam } = require('./props');
 const {
   drawLine,
   drawPath,
   drawRect,
+  drawTube,
   mirrorLayers,
-  transformLayers,
 } = require('./shapes');
 
 /** Draws `layers` and their mirror image about the picture's vertical centre line. */
@@ -98,18 +98,46 @@ const drawOutstretchedArms = face =>
     rightArm: '51,26 57,15 open',
   });
 
-const drawCheckedBox = (x, y) =>
-  transformLayers(
-    { x, y },
-    drawRect(-5, -5, 10, 10, COLORS.white),
-    drawCheck(1, -1, 0.7),
-  );
-
 const drawWalkingChild = (x, options) =>
   drawFigure({ ...POSES.getWalking(x), ...options });
 
+/** The upper body at the left edge, turned towards the right half of the picture. */
+const drawObserver = options =>
+  drawBust({ x: 23, turn: 1, leftArm: '8,56 8,64', ...options });
+
+/** A close-up from chest to shoes: both hands hold the trousers' waistband at `waistY`, over shorts. */
+const drawTrousersAt = waistY => [
+  drawWithReflection(
+    drawTube('M30 36V62', COLORS.skin, 7, 'butt'),
+    drawShoe({ x: 29, y: 64, scale: 1.4, isMirrored: true }, COLORS.yellow),
+  ),
+  drawPath('M24 22H48L49 40H37L36 37L35 40H23Z', COLORS.paleBlue),
+  drawPath(
+    `M22 ${waistY}Q36 ${waistY + 3} 50 ${waistY}L48 63H37.5L36 ${waistY + 12}L34.5 63H24Z`,
+    COLORS.navy,
+  ),
+  drawWithReflection(
+    drawTube(`M19 12L15 ${waistY / 2 + 6}L21 ${waistY}`, COLORS.skin, 4.4),
+    drawHand({ x: 21, y: waistY, angle: 65, shape: 'fist' }),
+  ),
+  drawPath(
+    'M22 3H50Q57 5 59 14L50 17L48.5 13V25H23.5V13L22 17L13 14Q15 5 22 3Z',
+    COLORS.blue,
+  ),
+];
+
+const drawSelfHug = options =>
+  drawBust({
+    leftArm: '21,61 46,51 flat',
+    rightArm: '51,64 26,54 flat',
+    ...options,
+  });
+
 module.exports = {
-  drawCheckedBox,
+  drawTrousersAt,
+  drawSelfHug,
+  drawObserver,
+
   drawCoveredEars,
   drawCrossedArms,
   drawInjuredKnee,
