@@ -15,14 +15,15 @@ import { createFakeWebSignInView } from './WebSignInView';
 
 /** `overrides` replaces whole capabilities: `{speech: createFakeSpeech({voices: []})}`. */
 export function createFakeDevice(overrides = {}) {
+  const network = overrides.network ?? createFakeNetwork();
   return {
     crypto: createFakeCrypto(),
     database: createFakeDatabase(),
-    files: createFakeFiles(),
+    files: createFakeFiles({ network }),
     keepAwake: createFakeKeepAwake(),
     keychain: createFakeKeychain(),
     keyEvents: createFakeKeyEvents(),
-    network: createFakeNetwork(),
+    network,
     photoPicker: createFakePhotoPicker(),
     printer: createFakePrinter(),
     recorder: createFakeRecorder(),

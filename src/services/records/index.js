@@ -1,0 +1,142 @@
+import { applyConsentEvent, getConsent } from '../../domain/consent';
+import { mergeLocalEdit } from '../../domain/merge';
+import { getRecordIdentity, isHistoryType } from '../../domain/recordTypes';
+import { readEntry, writeEntry } from '../../storage/entryTable';
+import {
+  listRefusedEntries,
+  writeQueuedRecords,
+} from '../../storage/queueTable';
+import {
+  deleteRecordRow,
+  isRowCorrupt,
+  listCurrentRecords,
+  listHistoryRecords,
+  readRecord,
+} from '../../storage/recordTable';
+import { schedulePullFromStart } from '../sync/pullStateEntry';
+import { readSettings, writeConsentChange } from './consentChanges';
+import { createWriteQueue } from './writeQueue';
+
+/** Older assignments and schedule completions stay out of the store. */
+const RECENT_WINDOW_MS = 35 * 24 * 60 * 60 * 1000;
+const PREFERENCES_ENTRY = 'preferences';
+
+async function writeLocalEdits(context, edits) {
+  const changes = [];
+  for (const edit of edits) {
+    const previous = await readRecord(context, edit);
+    const editedAtMs = Date.parse(edit.record.updatedAt);
+    const record = mergeLocalEdit(edit, previous, editedAtMs);
+    await writeQueuedRecords(context, [{ type: edit.type, record }]);
+    changes.push({ type: edit.type, record });
+  }
+  return changes;
+}
+
+async function writeConsentEvent(context, event) {
+  const settings = await readSettings(context, event.studentId);
+  const consent = getConsent(settings);
+  const record = { ...event, consentEpoch: consent.consentEpoch };
+  const eventChange = { type: 'consentEvents', record };
+  await writeQueuedRecords(context, [eventChange]);
+  const { changes } = await writeConsentChange(context, settings, {
+    ...settings,
+    ...applyConsentEvent(consent, record),
+  });
+  return [eventChange, ...changes];
+}
+
+/** Removes a local record, and pulls the server's version of it again. */
+async function discardRecord(context, { type, recordKey, studentId }) {
+  await deleteRecordRow(context, recordKey);
+  await schedulePullFromStart(context, type, studentId);
+}
+
+/** Reads and writes one profile's records. `onLocalWrite` runs after each commit. */
+export function createRecordsService(session, { onLocalWrite }) {
+  const corruptRowKeys = new Set();
+  const getWindowStartMs = () => session.clock.now() - RECENT_WINDOW_MS;
+
+  const writeQueue = createWriteQueue(session, changes => {
+    session.emit('syncStatusChanged', { hasStorageError: false });
+    publishStoredChanges(changes);
+    onLocalWrite();
+  });
+
+  /** The store already shows a pending write, which is newer than `changes`. */
+  function publishStoredChanges(changes) {
+    if (changes.length === 0) return;
+    const pendingIdentities = writeQueue.listPendingIdentities();
+    const windowStartMs = getWindowStartMs();
+    const visibleChanges = changes.filter(
+      change =>
+        !isHistoryType(change.type) &&
+        !(Date.parse(change.record.date) < windowStartMs) &&
+        !pendingIdentities.has(getRecordIdentity(change)),
+    );
+    if (visibleChanges.length > 0) {
+      session.emit('recordsChanged', visibleChanges);
+    }
+    session.emit('recordsStored');
+  }
+
+  session.onCorruptRow = async row => {
+    const rowKey = row.recordKey ?? row.type;
+    if (corruptRowKeys.has(rowKey)) return;
+    corruptRowKeys.add(rowKey);
+    session.logEvent('corruptRow', row);
+    if (!row.recordKey) return;
+    await writeQueue.enqueue(async context => {
+      // A write since the report may have replaced the row.
+      if (await isRowCorrupt(context, row.recordKey)) {
+        await discardRecord(context, row);
+      }
+      return [];
+    });
+    corruptRowKeys.delete(rowKey);
+  };
+
+  return {
+    publishStoredChanges,
+    flush: writeQueue.flush,
+    hasFailedWrite: writeQueue.hasFailed,
+    stop: writeQueue.stop,
+
+    listRecent: (context, studentIds) =>
+      listCurrentRecords(context, { studentIds, fromMs: getWindowStartMs() }),
+
+    async listHistory(query) {
+      if (!query.studentId) return [];
+      await writeQueue.flush();
+      return session.read(context => listHistoryRecords(context, query));
+    },
+
+    save: edits =>
+      writeQueue.enqueue(context => writeLocalEdits(context, edits), edits),
+
+    saveConsentEvent: event =>
+      writeQueue.enqueue(context => writeConsentEvent(context, event)),
+
+    readPreferences: async context =>
+      (await readEntry(context, PREFERENCES_ENTRY)) ?? {},
+
+    savePreferences: preferences =>
+      writeQueue.enqueue(async context => {
+        await writeEntry(context, PREFERENCES_ENTRY, preferences);
+        return [];
+      }),
+
+    discardRefused: () =>
+      writeQueue.enqueue(async context => {
+        const entries = await listRefusedEntries(context);
+        for (const { type, recordKey, record } of entries) {
+          const { studentId } = record;
+          await discardRecord(context, { type, recordKey, studentId });
+        }
+        return entries.map(({ type, record }) => ({
+          type,
+          record: { ...record, deletedAt: record.updatedAt },
+        }));
+      }),
+  };
+}

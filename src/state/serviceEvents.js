@@ -1,0 +1,18 @@
+import { createAction } from '@reduxjs/toolkit';
+
+const createEventAction = name => createAction(`services/${name}`);
+
+/** The events of `services.events` that change the store, by name. */
+export const serviceEvents = {
+  /** `{profile, students, changes, preferences, mediaStatuses, syncStatus, needsSignIn}` */
+  profileOpened: createEventAction('profileOpened'),
+  profileClosed: createEventAction('profileClosed'),
+  /** `{needsSignIn}` */
+  authorizationChanged: createEventAction('authorizationChanged'),
+  studentsChanged: createEventAction('studentsChanged'),
+  /** `[{type, record}]`, tombstones included */
+  recordsChanged: createEventAction('recordsChanged'),
+  /** Some of the fields of `selectSyncStatus` */
+  syncStatusChanged: createEventAction('syncStatusChanged'),
+  mediaStatusesChanged: createEventAction('mediaStatusesChanged'),
+};

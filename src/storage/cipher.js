@@ -1,0 +1,66 @@
+const ALGORITHM = 'aes-256-gcm';
+const KEY_LENGTH = 32;
+const IV_LENGTH = 12;
+const TAG_LENGTH = 16;
+const INDEX_KEY_LENGTH = 15;
+
+/** Returns a base64 secret: an AES-256 key followed by an HMAC key. */
+export function generateDataKey(crypto) {
+  return crypto.randomBytes(2 * KEY_LENGTH).toString('base64');
+}
+
+/**
+ * A payload is the IV, the ciphertext and the tag. `label` is the associated
+ * data, so a payload decrypts only in the row that it was written for.
+ */
+export function createCipher(crypto, dataKey) {
+  const { Buffer } = crypto;
+  const keyBytes = Buffer.from(dataKey, 'base64');
+  const encryptionKey = Buffer.from(keyBytes.subarray(0, KEY_LENGTH));
+  const hmacKey = Buffer.from(keyBytes.subarray(KEY_LENGTH));
+
+  function encryptBytes(plaintext, label) {
+    const iv = crypto.randomBytes(IV_LENGTH);
+    const cipher = crypto.createCipheriv(ALGORITHM, encryptionKey, iv);
+    cipher.setAAD(Buffer.from(label));
+    const ciphertext = [cipher.update(plaintext), cipher.final()];
+    return Buffer.concat([iv, ...ciphertext, cipher.getAuthTag()]);
+  }
+
+  /** Returns undefined if the payload is corrupt. */
+  function decryptBytes(payload, label) {
+    try {
+      const copyRange = (start, end) =>
+        Buffer.from(payload.subarray(start, end));
+      const iv = copyRange(0, IV_LENGTH);
+      const decipher = crypto.createDecipheriv(ALGORITHM, encryptionKey, iv);
+      decipher.setAAD(Buffer.from(label));
+      decipher.setAuthTag(copyRange(-TAG_LENGTH));
+      const plaintext = decipher.update(copyRange(IV_LENGTH, -TAG_LENGTH));
+      return Buffer.concat([plaintext, decipher.final()]);
+    } catch {
+      return undefined;
+    }
+  }
+
+  return {
+    encryptBytes,
+    decryptBytes,
+
+    encryptJson: (value, label) =>
+      new Uint8Array(encryptBytes(Buffer.from(JSON.stringify(value)), label)),
+
+    decryptJson(payload, label) {
+      const plaintext = decryptBytes(payload, label);
+      return plaintext && JSON.parse(plaintext.toString('utf8'));
+    },
+
+    /** A keyed hash, so that SQL can match `text` without storing it. */
+    createIndexKey: text =>
+      crypto
+        .createHmac('sha256', hmacKey)
+        .update(text)
+        .digest()
+        .toString('base64', 0, INDEX_KEY_LENGTH),
+  };
+}
