@@ -53,7 +53,7 @@ const BARE_FOOT = [
 const PARTS = {
   head: {
     drawBase: face => drawBust({ face }),
-    spot: [36, 22, 21],
+    spot: [36, 22, 22, 19.5],
     painSpot: [36, 13],
     painPose: {
       leftArm: '11,38 20,19 flat -55',
@@ -120,7 +120,8 @@ const PARTS = {
   leg: {
     drawBase: () => LOWER_BODY,
     spot: [47, 43, 10, 19],
-    painSpot: [47, 52],
+    painScale: 1.8,
+    painSpot: [47, 45],
   },
   knee: { drawBase: () => LOWER_BODY, spot: [47, 41, 8.5] },
   foot: {
@@ -142,11 +143,17 @@ function createPartPicture({
   );
 }
 
-function createPainPicture({ drawBase, spot, painSpot = spot, painPose }) {
+function createPainPicture({
+  drawBase,
+  spot,
+  painSpot = spot,
+  painScale = 1.1,
+  painPose,
+}) {
   const [x, y] = painSpot;
   return createSvg(
     painPose ? drawBust({ face: 'pain', ...painPose }) : drawBase('pain'),
-    drawPainSpot(x, y, 1.1),
+    drawPainSpot(x, y, painScale),
     drawBolt(Math.min(x + 15, 65), Math.max(y - 11, 8), 1.1, 30),
   );
 }

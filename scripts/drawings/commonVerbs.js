@@ -48,9 +48,11 @@ const ACTIONS = {
       x: 29,
       face: 'blowing',
       turn: 1,
-      tilt: -10,
-      rightArm: '52,60 49,45',
-      held: drawGlass(43, 38, 1.15, -58),
+      rightArm: '47,64 57,56',
+      held: [
+        drawGlass(48, 48, 1.45),
+        drawTube('M49 44L46 33H35', COLORS.red, 1),
+      ],
     }),
     drawDrop(60, 14, 1.2),
   ],
@@ -91,7 +93,7 @@ const ACTIONS = {
   draw: person =>
     drawBust({
       person,
-      x: 24,
+      x: 26,
       turn: 1,
       leftArm: '8,56 8,64',
       rightArm: '38,58 44,50',

@@ -160,13 +160,13 @@ module.exports = {
     drawHand({ x: 35, y: 45, angle: -88, scale: 3.8 }),
   ),
   core_give: createSvg(
-    drawBust({
+    drawObserver({
       face: 'eager',
-      leftArm: '15,57 26,64',
-      rightArm: '57,57 46,64',
+      leftArm: '17,63 43,63 flat -8',
+      rightArm: '41,57 56,56 flat -8',
     }),
-    drawEmoji('🤲🏻', 36, 54, 42),
-    drawArrow('64,16 70,38 57,45'),
+    drawBall(57, 14, 1),
+    drawArrow('57,27 57,45'),
   ),
   core_this: createSvg(
     drawBall(44, 55, 1.6),
@@ -281,10 +281,10 @@ module.exports = {
     drawQuestionMark(36, 23, 1.1),
   ),
   core_what: createSvg(drawBox(36, 55, 1.3), drawQuestionMark(36, 21, 1.9)),
-  core_when: createSvg(drawClock(26, 42, 2.1), drawQuestionMark(60, 22, 1.8)),
+  core_when: createSvg(drawClock(26, 42, 2.1), drawQuestionMark(59, 19, 1.5)),
   core_why: createSvg(
     drawObserver({ face: 'curious', tilt: -10, rightArm: '42,58 30,44' }),
-    drawQuestionMark(58, 25, 2.1),
+    drawQuestionMark(57, 25, 1.8),
   ),
   core_how: createSvg(
     drawEmoji('🧩', 17, 52, 34),

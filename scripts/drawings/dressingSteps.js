@@ -50,7 +50,7 @@ module.exports = {
     drawWithReflection(drawArrow('7,38 7,62')),
   ),
   step_dressing_pants: createSvg(
-    drawTrousersAt(33),
+    drawTrousersAt(33, COLORS.skin),
     drawWithReflection(drawArrow('8,64 8,38')),
   ),
   step_dressing_socks: createSvg(

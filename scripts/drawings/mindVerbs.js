@@ -40,10 +40,19 @@ const {
 
 module.exports = {
   verb_look: createSvg(
-    drawHead({ x: 23, y: 44, scale: 1.45, face: 'watching', turn: 1 }),
-    drawEmoji('🦋', 56, 15, 32),
-    drawLine('M42 41l3 -2.5M48.5 35.5l3 -2.5', COLORS.orange, 2.6),
-    drawLine('M44 47l3.5 -1.5M52 43l3.5 -2.5M59 37l2 -4', COLORS.orange, 2.6),
+    drawBust({
+      leftArm: '12,49 19,29',
+      rightArm: '60,49 53,29',
+      held: [
+        drawRect(32, 21, 8, 6, COLORS.orange),
+        drawWithReflection(
+          drawCircle(27.5, 24, 7.5, COLORS.orange),
+          drawCircle(27.5, 24, 5, COLORS.white),
+          drawDot(28, 24, 2.6),
+        ),
+      ],
+    }),
+    drawEmoji('🦋', 62, 9, 18),
   ),
   verb_listen: createSvg(
     drawBust({

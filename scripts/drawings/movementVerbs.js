@@ -43,7 +43,7 @@ module.exports = {
   ),
   verb_come: createSvg(
     drawFigure({
-      x: 14,
+      x: 15,
       person: 'mother',
       turn: 1,
       face: 'happy',

@@ -83,7 +83,7 @@ const EXPRESSIONS = {
   content: [EYES.smiling, MOUTHS.smile],
   calm: [EYES.closed, MOUTHS.smile],
   neutral: [EYES.open, MOUTHS.flat],
-  watching: [EYES.wide, MOUTHS.smile],
+
   openMouth: [EYES.open, MOUTHS.open],
   singing: [EYES.smiling, MOUTHS.open],
   blowing: [EYES.closed, MOUTHS.round],

@@ -145,7 +145,8 @@ module.exports = {
     drawDot(4, 3, 2.8, COLORS.navy),
   ),
   drawPainSpot: createProp(
-    `<g opacity="0.6">${drawDot(0, 0, 7, COLORS.red)}</g>`,
+    `<g opacity="0.55">${drawDot(0, 0, 7, COLORS.white)}</g>`,
+    `<g opacity="0.62">${drawDot(0, 0, 7, COLORS.red)}</g>`,
     drawLine('M-7 0A7 7 0 0 0 7 0A7 7 0 0 0 -7 0', COLORS.darkRed, 1.6),
   ),
   drawHighlightRing: createProp(

@@ -47,7 +47,7 @@ const PEOPLE = {
   // Acts in the pictures of harm, so that they accuse no named person.
   stranger: createPerson({
     hair: SIDE_PART,
-    hairColor: COLORS.darkGray,
+    hairColor: '#C9803A',
     shirt: COLORS.gray,
     pants: COLORS.darkGray,
     shoes: COLORS.darkGray,

@@ -63,12 +63,6 @@ const drawShrug = face =>
 const drawCrossedArms = face =>
   drawBust({ face, leftArm: '21,63 48,46 flat', rightArm: '51,63 24,46 flat' });
 
-/** A large palm held up in front of the body. */
-const drawRaisedPalm = face => [
-  drawBust({ x: 26, face, rightArm: '48,60 53,48' }),
-  drawHand({ x: 53, y: 43, angle: -88, scale: 2.3 }),
-];
-
 /** The main character at `x` 18 faces another child, who is drawn with `otherPose` and then mirrored. */
 const drawTwoChildren = (pose, otherPose) => [
   mirrorLayers(drawFigure({ x: 17, turn: 1, person: 'friend', ...otherPose })),
@@ -91,13 +85,6 @@ const drawInjuredKnee = () => [
   drawRays(45, 46, 9, [-70, -35, 0], COLORS.darkRed),
 ];
 
-const drawOutstretchedArms = face =>
-  drawFigure({
-    face,
-    leftArm: '21,26 15,15 open',
-    rightArm: '51,26 57,15 open',
-  });
-
 const drawWalkingChild = (x, options) =>
   drawFigure({ ...POSES.getWalking(x), ...options });
 
@@ -106,10 +93,10 @@ const drawObserver = options =>
   drawBust({ x: 23, turn: 1, leftArm: '8,56 8,64', ...options });
 
 /** A close-up from chest to shoes: both hands hold the trousers' waistband at `waistY`, over shorts. */
-const drawTrousersAt = waistY => [
+const drawTrousersAt = (waistY, footColor = COLORS.red) => [
   drawWithReflection(
     drawTube('M30 36V62', COLORS.skin, 7, 'butt'),
-    drawShoe({ x: 29, y: 64, scale: 1.4, isMirrored: true }, COLORS.yellow),
+    drawShoe({ x: 29, y: 64, scale: 1.4, isMirrored: true }, footColor),
   ),
   drawPath('M24 22H48L49 40H37L36 37L35 40H23Z', COLORS.paleBlue),
   drawPath(
@@ -141,9 +128,7 @@ module.exports = {
   drawCoveredEars,
   drawCrossedArms,
   drawInjuredKnee,
-  drawOutstretchedArms,
   drawPersonInBed,
-  drawRaisedPalm,
   drawShrug,
   drawSoapyHands,
   drawTwoChildren,
