@@ -12,6 +12,7 @@ const {
   drawFigure,
   drawForearm,
   drawLine,
+  drawNote,
   drawPath,
   drawPencil,
   drawRays,
@@ -172,6 +173,21 @@ module.exports = {
     ),
     drawForearm('65,9 45,11 open 165', { scale: 1.6 }),
     drawArrow('14,12 14,33'),
+  ),
+  verb_play_instrument: createSvg(
+    drawBust({
+      face: 'happy',
+      leftArm: '13,50 23,55 open 60',
+      rightArm: '59,50 49,55 open 120',
+      held: [
+        drawRect(4, 57, 64, 13, COLORS.white),
+        [11, 18, 25, 39, 46, 60].map(x =>
+          drawLine(`M${x} 58V64`, COLORS.ink, 3.4, 'butt'),
+        ),
+      ],
+    }),
+    drawNote(9, 24, 0.9),
+    drawNote(63, 18, 0.9),
   ),
   verb_press: createSvg(
     drawRect(12, 58, 44, 10, COLORS.gray, 3),

@@ -204,6 +204,12 @@ module.exports = {
     drawArrow('10,34 8,56 22,62', COLORS.green),
     drawSparkle(64, 11),
   ),
+  verb_emerge: createSvg(
+    drawHead({ x: 36, y: 34, scale: 1.6, face: 'surprised' }),
+    drawLine('M35 41.5Q29 43 28 52', COLORS.darkRed, 2.6),
+    drawDot(28, 60, 2.4, COLORS.darkRed),
+    drawArrow('10,47 10,66'),
+  ),
   verb_vomit: createSvg(
     drawObserver({ face: 'pain', tilt: 12, leftArm: '8,56 20,60 flat' }),
     drawPath('M23 33Q46 28 55 58H42Q38 40 23 36Z', COLORS.lime),

@@ -8,12 +8,14 @@ const {
   drawBust,
   drawCircle,
   drawDot,
+  drawDrop,
   drawEmoji,
   drawFigure,
   drawFoam,
   drawForearm,
   drawPath,
   drawRect,
+  drawSeatedOnToilet,
   drawShirt,
   drawShoe,
   drawSparkle,
@@ -21,6 +23,7 @@ const {
   drawToothbrush,
   drawTube,
   drawWithReflection,
+  scaleFigure,
 } = require('./parts');
 
 module.exports = {
@@ -55,6 +58,25 @@ module.exports = {
     }),
     drawShoe({ x: 50, y: 59, scale: 2.4 }, COLORS.red),
     drawArrow('60,30 60,51'),
+  ),
+  verb_put_on_hat: createSvg(
+    scaleFigure(
+      31,
+      0.88,
+      drawBust({
+        rightArm: '60,40 58,21',
+        held: [
+          drawPath('M20 16C20 -6 52 -6 52 16Z', COLORS.yellow),
+          drawRect(13, 14, 46, 5, COLORS.amber, 2.5),
+        ],
+      }),
+    ),
+    drawArrow('64,5 64,28'),
+  ),
+  verb_use_toilet: createSvg(
+    drawSeatedOnToilet(),
+    drawDrop(59, 16, 1.4),
+    drawEmoji('💩', 60, 40, 22),
   ),
   verb_wipe: createSvg(
     drawRect(3, 32, 66, 34, COLORS.wood, 4),

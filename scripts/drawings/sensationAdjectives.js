@@ -32,6 +32,7 @@ const {
   drawSteam,
   drawTable,
   drawThoughtBubble,
+  drawToilet,
   drawTube,
   drawWind,
   drawWithReflection,
@@ -160,6 +161,16 @@ module.exports = {
     drawObserver({ face: 'disgusted', rightArm: '42,58 28,44 flat' }),
     drawThoughtBubble(56, 17, 0.9),
     drawGlass(56, 17, 0.85),
+  ),
+  adjective_need_toilet: createSvg(
+    drawObserver({
+      face: 'straining',
+      leftArm: '7,55 17,61 flat',
+      rightArm: '42,55 31,62 flat',
+    }),
+    drawThoughtBubble(56, 17, 0.9),
+    drawToilet(58, 18, 0.4),
+    drawDrop(51, 48, 0.8),
   ),
   adjective_painful: createSvg(
     drawBust({

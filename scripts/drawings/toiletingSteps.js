@@ -1,15 +1,14 @@
 const {
   COLORS,
-  POSES,
   createSvg,
   drawArrow,
   drawEllipse,
-  drawFigure,
   drawForearm,
   drawHand,
   drawLine,
   drawPath,
   drawRect,
+  drawSeatedOnToilet,
   drawToilet,
   drawTrousersAt,
   drawTube,
@@ -21,18 +20,6 @@ const TOILET_ICON = transformLayers(
   { x: 56, y: 57, scale: 0.62, isMirrored: true },
   drawToilet(0, 0),
 );
-
-/** The child is fully clothed. */
-const drawSeatedOnToilet = options => [
-  drawToilet(25, 51, 0.95),
-  drawFigure({
-    ...POSES.getSitting(25),
-    hip: '25,45',
-    leftLeg: '41,48 42,64',
-    rightLeg: '44,47 47,63',
-    ...options,
-  }),
-];
 
 const drawTrousersByToilet = waistY => [
   transformLayers({ x: -11 }, drawTrousersAt(waistY)),

@@ -3,7 +3,7 @@ const { POSES, drawBust, drawFigure } = require('./figures');
 const { drawHead } = require('./head');
 const { drawForearm, drawHand, drawShoe } = require('./limbs');
 const { drawRays } = require('./marks');
-const { drawBubble, drawFoam } = require('./props');
+const { drawBubble, drawFoam, drawToilet } = require('./props');
 const {
   drawLine,
   drawPath,
@@ -120,7 +120,20 @@ const drawSelfHug = options =>
     ...options,
   });
 
+/** The child is fully clothed. */
+const drawSeatedOnToilet = options => [
+  drawToilet(25, 51, 0.95),
+  drawFigure({
+    ...POSES.getSitting(25),
+    hip: '25,45',
+    leftLeg: '41,48 42,64',
+    rightLeg: '44,47 47,63',
+    ...options,
+  }),
+];
+
 module.exports = {
+  drawSeatedOnToilet,
   drawTrousersAt,
   drawSelfHug,
   drawObserver,
