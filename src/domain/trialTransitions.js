@@ -9,7 +9,7 @@ import {
   PromptLevel,
 } from './trialState';
 
-const INPUT_BLOCK_MS = 500;
+export const INPUT_BLOCK_MS = 500;
 const SAMPLE_EXPOSURE_MS = 2000;
 const FEEDBACK_MS = 700;
 /** Gives an adult time to correct the Trial, or a child time to see feedback that has no audio. */

@@ -25,7 +25,9 @@ function createCuePlayer({ speech, sound }) {
   async function speakCue(playback, { speech: text, isSlow, backgroundSound }) {
     const stopBackgroundSound = () => backgroundSound && sound.stop();
     playback.stopCue = () => {
-      speech.stop();
+      if (speech.getState().text === text) {
+        speech.stop();
+      }
       stopBackgroundSound();
     };
     const utterance = speech.speak(text, { isSlow });

@@ -2,11 +2,13 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import { createInstance } from 'i18next';
 import common from './ko/common';
+import player from './ko/player';
 import signIn from './ko/signIn';
 import today from './ko/today';
 
 const translation = {
   common,
+  player,
   signIn,
   today,
 };

@@ -1,8 +1,10 @@
 import auth from './auth';
 import home from './home';
+import player from './player';
 
 export const CHILD_SCREENS = {
   ...home,
+  ...player,
 };
 
 /** Screens for an adult that need no gate. */

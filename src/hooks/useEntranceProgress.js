@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import {
+  Easing,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+
+/**
+ * A shared value that eases from 0 to 1 once, after mounting. It is 1 at once when `isAnimated`
+ * is false or the system reduces motion.
+ */
+export function useEntranceProgress({
+  durationMs,
+  delayMs = 0,
+  isAnimated = true,
+}) {
+  const progress = useSharedValue(isAnimated ? 0 : 1);
+  useEffect(() => {
+    progress.set(
+      withDelay(
+        delayMs,
+        withTiming(1, {
+          duration: durationMs,
+          easing: Easing.out(Easing.cubic),
+        }),
+      ),
+    );
+  }, [progress, durationMs, delayMs]);
+  return progress;
+}
