@@ -205,10 +205,10 @@ module.exports = {
     drawSparkle(64, 11),
   ),
   verb_emerge: createSvg(
-    drawHead({ x: 36, y: 34, scale: 1.6, face: 'surprised' }),
-    drawLine('M35 41.5Q29 43 28 52', COLORS.darkRed, 2.6),
-    drawDot(28, 60, 2.4, COLORS.darkRed),
-    drawArrow('10,47 10,66'),
+    drawForearm('7,34 27,28 point -5', { scale: 2.8 }),
+    drawLine('M45 17L44 22', COLORS.darkRed, 2.2),
+    drawPath('M48 32Q56 42 56 48A8 8 0 0 1 40 48Q40 42 48 32Z', COLORS.red),
+    drawArrow('64,28 64,56'),
   ),
   verb_vomit: createSvg(
     drawObserver({ face: 'pain', tilt: 12, leftArm: '8,56 20,60 flat' }),
