@@ -1,10 +1,22 @@
+import actions from './categories/actions';
+import core from './categories/core';
+import descriptions from './categories/descriptions';
 import food from './categories/food';
 import nature from './categories/nature';
 import people from './categories/people';
 import places from './categories/places';
 import things from './categories/things';
 
-const CATEGORY_DEFINITIONS = [people, food, things, places, nature];
+const CATEGORY_DEFINITIONS = [
+  core,
+  people,
+  food,
+  actions,
+  descriptions,
+  things,
+  places,
+  nature,
+];
 
 function createSubcategories({ id: categoryId, frequentIds, subcategories }) {
   const topics = subcategories.map(({ words, ...subcategory }) => ({

@@ -1,3 +1,5 @@
+export { buildSentence, buildWordSequence } from './buildSentence';
+export { createCustomLexeme, getDisplayForm } from './lexemes';
 export {
   formatCount,
   formatNativeNumeral,

@@ -1,0 +1,104 @@
+import { isNoun, isPronoun } from './lexemes';
+import { PARTICLES } from './particles';
+
+/** An animal takes part as a person does in 강아지가 저를 물었어요, and is a thing in 강아지를 그려요. */
+function isActingAnimal(lexeme, { head, leading, isRequest }) {
+  if (
+    !lexeme.isAnimal ||
+    lexeme.isFood ||
+    isRequest ||
+    head.partOfSpeech !== 'verb'
+  ) {
+    return false;
+  }
+  const hasOtherParticipant = leading.some(
+    ({ lexeme: other }) =>
+      other.wordClass === 'person' ||
+      (head.actsOnPerson && other.isAnimal && other !== lexeme),
+  );
+  return Boolean(
+    head.takesAnimalSubject ||
+    (head.valency === 'intransitive' && !head.takesSecondSubject) ||
+    (head.personParticle && !head.takesSecondSubject && hasOtherParticipant),
+  );
+}
+
+/** Returns the constituents of `clause` that can act or be acted on as a person, in tile order. */
+function listPeople(clause) {
+  return clause.leading.filter(({ lexeme }, index) => {
+    const next = clause.leading[index + 1]?.lexeme;
+    // 우리 in 우리 엄마 is a determiner, and 엄마 in 엄마 옆 is part of a location.
+    const isModifier =
+      next?.isPosition ||
+      (lexeme.omitsParticle &&
+        next &&
+        isNoun(next) &&
+        next.wordClass === 'person');
+    return (
+      !isModifier &&
+      (lexeme.wordClass === 'person' || isActingAnimal(lexeme, clause))
+    );
+  });
+}
+
+/** Returns the particle of a person who is not the subject of `clause`. */
+export function getPersonParticle({ head, auxiliaryRoles, leading }) {
+  const isDesire = auxiliaryRoles.includes('desire');
+  const defaultParticle = auxiliaryRoles.includes('benefactive')
+    ? PARTICLES.recipient
+    : PARTICLES.companion;
+  const particle =
+    (isDesire && head.desirePersonParticle) ||
+    head.personParticle ||
+    defaultParticle;
+  const isComitative = leading.some(({ lexeme }) => lexeme.isComitative);
+  return isComitative && !head.actsOnPerson ? PARTICLES.companion : particle;
+}
+
+function findAddressee(people, clause) {
+  const [first, second] = people;
+  if (!first || isPronoun(first.lexeme)) {
+    return undefined;
+  }
+  if (clause.isRequest || (clause.head.isAddressed && !second)) {
+    return first;
+  }
+  // 엄마, 저는 아파요: only the speaker can have the feeling or the wish.
+  const particle = getPersonParticle(clause);
+  const describesSpeaker = clause.auxiliaryRoles.includes('desire')
+    ? !clause.head.actsOnPerson
+    : clause.head.takesSecondSubject && particle === PARTICLES.subject;
+  return second?.lexeme.isSpeaker && describesSpeaker ? first : undefined;
+}
+
+function findSubject(people, clause) {
+  const [first] = people;
+  if (!first || clause.isRequest) {
+    return undefined;
+  }
+  if (clause.mood === 'suggestion') {
+    return first.lexeme.omitsParticle ? first : undefined;
+  }
+  if (!clause.auxiliaryRoles.includes('desire')) {
+    return first;
+  }
+  // The speaker is the implied subject of 싶다, unless a tile names another one.
+  const isNamedSubject = isPronoun(first.lexeme)
+    ? !first.lexeme.isInterrogative
+    : clause.hasInterrogative;
+  const hasSpeakerTile = people.some(({ lexeme }) => lexeme.isSpeaker);
+  return isNamedSubject || hasSpeakerTile ? first : undefined;
+}
+
+/** Assigns the roles of the people in `clause`. `addressee` and `subject` may be undefined. */
+export function findParticipants(clause) {
+  const allPeople = listPeople(clause);
+  const addressee = findAddressee(allPeople, clause);
+  const people = allPeople.filter(person => person !== addressee);
+  const subject = findSubject(people, clause);
+  return {
+    addressee,
+    subject,
+    otherPeople: people.filter(person => person !== subject),
+  };
+}
