@@ -1,4 +1,5 @@
 const { once } = require('node:events');
+const { parseArgs } = require('node:util');
 const accounts = require('./accounts.json');
 const { checkApiPrerequisites, startApiProcess } = require('./apiProcess');
 const { startExpo } = require('./expoCli');
@@ -16,9 +17,14 @@ async function checkPortIsFree(port) {
   });
 }
 
-function startMetro() {
-  return startExpo(['start', '--localhost', `--port=${METRO_PORT}`], {
-    env: { EXPO_PUBLIC_FOLDER: 'dev/public', EXPO_UNSTABLE_HEADLESS: '1' },
+function startMetro(isLanEnabled) {
+  const hostOption = isLanEnabled ? '--lan' : '--localhost';
+  return startExpo(['start', hostOption, `--port=${METRO_PORT}`], {
+    env: {
+      EXPO_PUBLIC_FOLDER: 'dev/public',
+      EXPO_PUBLIC_SERVER_URL: process.env.EXPO_PUBLIC_SERVER_URL ?? API_URL,
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
     stdio: CHILD_STDIO,
   });
 }
@@ -57,6 +63,8 @@ async function superviseProcesses(api, metro) {
 }
 
 async function runDevelopmentServers() {
+  // A phone on Wi-Fi needs --lan, which opens the test logins to that network.
+  const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
   await checkApiPrerequisites();
   await checkPortIsFree(API_PORT);
   await checkPortIsFree(METRO_PORT);
@@ -65,8 +73,12 @@ async function runDevelopmentServers() {
   const stopRequest = new Promise(resolve => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
-  const api = startApiProcess({ port: API_PORT, stdio: CHILD_STDIO });
-  const metro = startMetro();
+  const api = startApiProcess({
+    port: API_PORT,
+    args: lan ? ['--host=0.0.0.0'] : [],
+    stdio: CHILD_STDIO,
+  });
+  const metro = startMetro(lan);
   try {
     await Promise.race([stopRequest, superviseProcesses(api, metro)]);
   } finally {

@@ -9,6 +9,8 @@ import {
 
 // Metro builds the bundle during the first load.
 const LOAD_TIMEOUT_MS = 150_000;
+const STACK_TRACE = /Error.*\n\s+at /;
+const MAX_MESSAGE_LENGTH = 1000;
 
 function getCenter({ x, y, width, height }) {
   return { x: x + width / 2, y: y + height / 2 };
@@ -88,6 +90,12 @@ export async function launchDevice(
   const previewUrl = process.env.PREVIEW_URL;
   const page = await context.newPage();
   page.on('pageerror', error => onProblem(`${name}: ${error.stack}`));
+  // React logs an error that an error boundary caught, and raises no page error.
+  page.on('console', message => {
+    if (message.type() === 'error' && STACK_TRACE.test(message.text())) {
+      onProblem(`${name}: ${message.text().slice(0, MAX_MESSAGE_LENGTH)}`);
+    }
+  });
   watchForeignRequests(page, [previewUrl, apiUrl], url =>
     onProblem(`${name} requested ${url}`),
   );
