@@ -1,4 +1,4 @@
-/** Synthesises the notes, drums and effects of the open-ended activities into src/assets/sounds. */
+/** Synthesises the notes, tones, beats and effects of the activities into src/assets/sounds. */
 const fs = require('node:fs');
 const path = require('node:path');
 const { SOUND_DIRECTORY } = require('./assets/paths');
@@ -65,6 +65,25 @@ function defineBreath(startHz, endHz) {
   };
 }
 
+/** A steady tone for length discrimination. It does not decay, so that its end is audible. */
+function defineSteadyTone(seconds, frequency) {
+  return {
+    seconds,
+    computeSample: time =>
+      computeSine(frequency * time) + 0.2 * computeSine(frequency * 2 * time),
+    gain: 0.6,
+  };
+}
+
+const tones = Object.entries({
+  low: 392,
+  middle: 523.25,
+  high: 659.25,
+}).flatMap(([pitch, frequency]) => [
+  [`tone_${pitch}_short`, defineSteadyTone(0.2, frequency)],
+  [`tone_${pitch}_long`, defineSteadyTone(1.2, frequency)],
+]);
+
 const notes = SCALE_FREQUENCIES.map((frequency, index) => [
   `note_${index + 1}`,
   { seconds: 0.42, computeSample: time => computeMalletTone(time, frequency) },
@@ -72,6 +91,18 @@ const notes = SCALE_FREQUENCIES.map((frequency, index) => [
 
 const SOUND_DEFINITIONS = {
   ...Object.fromEntries(notes),
+  ...Object.fromEntries(tones),
+  bell_strike: {
+    seconds: 0.5,
+    computeSample: time =>
+      (computeSine(1175 * time) + 0.4 * computeSine(3243 * time)) *
+      computeDecay(time, 7),
+  },
+  door_knock: {
+    seconds: 0.2,
+    computeSample: time =>
+      computeGlide(time, 900, 380, 120) * computeDecay(time, 38),
+  },
   drum_low: {
     seconds: 0.5,
     computeSample: time =>

@@ -14,7 +14,7 @@ const useActivityRecords = studentId =>
 export function useActivities(studentId) {
   const records = useActivityRecords(studentId);
   return useMemo(
-    () => [...ACTIVITIES, ...records.map(createCustomActivity)],
+    () => [...ACTIVITIES, ...records.map(createCustomActivity).filter(Boolean)],
     [records],
   );
 }

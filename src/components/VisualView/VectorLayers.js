@@ -6,6 +6,7 @@ import {
   getTextBaseline,
   VISUAL_HEIGHT,
 } from '../../content/visuals';
+import { FONTS } from '../../theme/typography';
 
 function VectorLayer({ layer }) {
   const transform = layer.rotation
@@ -17,6 +18,7 @@ function VectorLayer({ layer }) {
         x={layer.x}
         y={getTextBaseline(layer)}
         fill={layer.fill}
+        fontFamily={FONTS.child}
         fontSize={layer.height}
         textAnchor="middle"
         transform={transform}

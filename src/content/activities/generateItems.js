@@ -71,11 +71,8 @@ function selectQuestions(level, context) {
 }
 
 /** Original drawings share the line style of `drawing`, so choices that include one all use that style. */
-function resolveImageStyle(question, choices, imageStyle) {
-  if (question.isPhoto) {
-    return 'photo';
-  }
-  const needsLineStyle = listOptionPictureIds(choices).some(isOriginalDrawing);
+export function resolveIllustrationStyle(options, imageStyle) {
+  const needsLineStyle = listOptionPictureIds(options).some(isOriginalDrawing);
   return needsLineStyle || imageStyle === 'drawing' ? 'drawing' : 'realistic';
 }
 
@@ -108,7 +105,9 @@ function createItem(
   choices.splice(correctIndex, 0, question.answer);
   return {
     key: question.key ?? question.answer.id,
-    imageStyle: resolveImageStyle(question, choices, imageStyle),
+    imageStyle: question.isPhoto
+      ? 'photo'
+      : resolveIllustrationStyle(choices, imageStyle),
     instruction: { text: question.text, cues: question.cues },
     helpCues: question.helpCues,
     answerText: question.answerText,

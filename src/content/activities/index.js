@@ -1,8 +1,12 @@
+import auditory from './auditory';
+import language from './language';
+import number from './number';
 import visual from './visual';
 
+export { createCustomActivity } from './customActivity';
 export { generateItems, ITEMS_PER_RUN } from './generateItems';
 
-export const ACTIVITIES = [...visual];
+export const ACTIVITIES = [...visual, ...number, ...auditory, ...language];
 
 const ACTIVITIES_BY_ID = new Map(
   ACTIVITIES.map(activity => [activity.id, activity]),

@@ -34,11 +34,11 @@ const OBJECT_SHAPES = {
   doughnut: 'circle',
   rice_ball: 'triangle',
   triangular_ruler: 'triangle',
-  tent: 'triangle',
+  pizza: 'triangle',
   window: 'rectangle',
   framed_picture: 'rectangle',
-  door: 'rectangle',
-  star: 'star',
+  calendar: 'rectangle',
+  envelope: 'rectangle',
 };
 
 function createShapeChoices(shape, shapes, options, random) {

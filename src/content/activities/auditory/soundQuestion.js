@@ -1,0 +1,14 @@
+const SOUND_GAP_MS = 500;
+
+/** Returns the text and cues of a question about recordings. Help adds the spoken `hint` before playing them again. */
+export function createSoundPrompt(text, soundIds, hint = '다시 잘 들어 봐요') {
+  const soundCues = soundIds.flatMap(sound => [
+    { pauseMs: SOUND_GAP_MS },
+    { sound },
+  ]);
+  return {
+    text,
+    cues: [{ speech: text }, ...soundCues],
+    helpCues: [{ speech: hint, isSlow: true }, ...soundCues],
+  };
+}
