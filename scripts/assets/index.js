@@ -1,3 +1,4 @@
+const { writeCredits } = require('./credits');
 const { readDefinitions } = require('./definitions');
 const paths = require('./paths');
 const { buildPictures } = require('./pictures');
@@ -9,6 +10,7 @@ function reportError(message) {
 }
 
 async function buildAssets() {
+  await writeCredits(paths.CREDITS_FILE);
   await writeSoundIndex(paths.SOUND_DIRECTORY);
   const { definitions, errors: definitionErrors } = readDefinitions({
     manifestDirectory: paths.MANIFEST_DIRECTORY,

@@ -9,6 +9,7 @@ module.exports = {
   DRAWING_DIRECTORY: resolveFromRoot('scripts/drawings'),
   PICTURE_DIRECTORY: resolveFromRoot('src/assets/pictures'),
   SOUND_DIRECTORY: resolveFromRoot('src/assets/sounds'),
+  CREDITS_FILE: resolveFromRoot('CREDITS.md'),
   CACHE_FILE: resolveFromRoot('node_modules/.cache/harukong/pictures.json'),
   FLUENT_DIRECTORY: resolveFromRoot(
     'node_modules/@lobehub/fluent-emoji-3d/assets',

@@ -23,21 +23,35 @@ function isActingAnimal(lexeme, { head, leading, isRequest }) {
   );
 }
 
+/** 우리 is a determiner in 우리 엄마, but it is the subject in 우리 친구를 때렸어요. */
+function isDeterminer(lexeme, following, head) {
+  const [next] = following;
+  if (
+    !lexeme.omitsParticle ||
+    !next ||
+    !isNoun(next) ||
+    next.wordClass !== 'person'
+  ) {
+    return false;
+  }
+  return (
+    !head.actsOnPerson ||
+    following.slice(1).some(other => other.wordClass === 'person')
+  );
+}
+
 /** Returns the constituents of `clause` that can act or be acted on as a person, in tile order. */
 function listPeople(clause) {
   return clause.leading.filter(({ lexeme }, index) => {
-    const next = clause.leading[index + 1]?.lexeme;
-    // 우리 in 우리 엄마 is a determiner, and 엄마 in 엄마 옆 is part of a location.
-    const isModifier =
-      next?.isPosition ||
-      (lexeme.omitsParticle &&
-        next &&
-        isNoun(next) &&
-        next.wordClass === 'person');
-    return (
-      !isModifier &&
-      (lexeme.wordClass === 'person' || isActingAnimal(lexeme, clause))
-    );
+    const following = clause.leading.slice(index + 1).map(next => next.lexeme);
+    // 엄마 in 엄마 옆 is part of a location.
+    if (
+      following[0]?.isPosition ||
+      isDeterminer(lexeme, following, clause.head)
+    ) {
+      return false;
+    }
+    return lexeme.wordClass === 'person' || isActingAnimal(lexeme, clause);
   });
 }
 
@@ -51,8 +65,13 @@ export function getPersonParticle({ head, auxiliaryRoles, leading }) {
     (isDesire && head.desirePersonParticle) ||
     head.personParticle ||
     defaultParticle;
-  const isComitative = leading.some(({ lexeme }) => lexeme.isComitative);
-  return isComitative && !head.actsOnPerson ? PARTICLES.companion : particle;
+  // 저는 엄마가 있어요, but 엄마랑 같이 있어요 and 엄마랑 집에 있어요.
+  const isExistential = head.partOfSpeech === 'verb' && head.takesSecondSubject;
+  const isAccompanying = leading.some(
+    ({ lexeme }) =>
+      lexeme.isComitative || (isExistential && lexeme.wordClass === 'location'),
+  );
+  return isAccompanying && !head.actsOnPerson ? PARTICLES.companion : particle;
 }
 
 function findAddressee(people, clause) {
@@ -63,12 +82,14 @@ function findAddressee(people, clause) {
   if (clause.isRequest || (clause.head.isAddressed && !second)) {
     return first;
   }
-  // 엄마, 저는 아파요: only the speaker can have the feeling or the wish.
-  const particle = getPersonParticle(clause);
-  const describesSpeaker = clause.auxiliaryRoles.includes('desire')
-    ? !clause.head.actsOnPerson
-    : clause.head.takesSecondSubject && particle === PARTICLES.subject;
-  return second?.lexeme.isSpeaker && describesSpeaker ? first : undefined;
+  // 엄마, 저는 아파요: a state, an accident or a wish is the speaker's alone.
+  const { head, auxiliaryRoles } = clause;
+  const isState =
+    head.takesSecondSubject && getPersonParticle(clause) === PARTICLES.subject;
+  const isWish = auxiliaryRoles.includes('desire') && !head.actsOnPerson;
+  return second?.lexeme.isSpeaker && (isState || isWish || head.isInvoluntary)
+    ? first
+    : undefined;
 }
 
 function findSubject(people, clause) {

@@ -120,7 +120,7 @@ export default {
       pictureId: 'location_above',
       words: defineNouns({ wordClass: 'location', isPosition: true }, [
         ['location_outside', '밖'],
-        ['location_inside', '안'],
+        ['location_inside', '안쪽'],
         ['location_above', '위'],
         ['location_below', '아래'],
         ['location_front', '앞'],

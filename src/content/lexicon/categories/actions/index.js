@@ -1,6 +1,7 @@
 import daily from './daily';
 import physical from './physical';
 import social from './social';
+import harm from './harm';
 
 export default {
   id: 'actions',
@@ -20,5 +21,5 @@ export default {
     'verb_not_exist',
     'core_dont',
   ],
-  subcategories: [...daily, ...physical, ...social],
+  subcategories: [...daily, ...physical, ...social, ...harm],
 };

@@ -22,7 +22,7 @@ export default [
         '올',
         { locationParticle: '에', usesVehicles: true },
       ],
-      ['verb_ride', '타다', '타', '탔어', '탈', { ...TRANSITIVE }],
+      ['verb_ride', '타다', '타', '탔어', '탈', TRANSITIVE],
       [
         'verb_sit',
         '앉다',
@@ -90,7 +90,7 @@ export default [
         '놀',
         { personParticle: '이랑/랑', thingParticle: '으로/로' },
       ],
-      ['verb_read', '읽다', '읽어', '읽었어', '읽을', { ...TRANSITIVE }],
+      ['verb_read', '읽다', '읽어', '읽었어', '읽을', TRANSITIVE],
       [
         'verb_draw',
         '그리다',
@@ -155,7 +155,7 @@ export default [
         '붙일',
         { ...TRANSITIVE, usesTools: true, locationParticle: '에' },
       ],
-      ['verb_stack', '쌓다', '쌓아', '쌓았어', '쌓을', { ...TRANSITIVE }],
+      ['verb_stack', '쌓다', '쌓아', '쌓았어', '쌓을', TRANSITIVE],
       [
         'verb_throw',
         '던지다',
@@ -213,8 +213,8 @@ export default [
         '숨을',
         { locationParticle: '에', thingParticle: '에' },
       ],
-      ['verb_blow', '불다', '불어', '불었어', '불', { ...TRANSITIVE }],
-      ['verb_play_instrument', '치다', '쳐', '쳤어', '칠', { ...TRANSITIVE }],
+      ['verb_blow', '불다', '불어', '불었어', '불', TRANSITIVE],
+      ['verb_play_instrument', '치다', '쳐', '쳤어', '칠', TRANSITIVE],
       [
         'verb_clap',
         '박수 치다',

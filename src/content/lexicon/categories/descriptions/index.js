@@ -1,4 +1,5 @@
 import feelings from './feelings';
+import senses from './senses';
 import qualities from './qualities';
 
 export default {
@@ -19,5 +20,5 @@ export default {
     'adjective_hot_weather',
     'adjective_cold_weather',
   ],
-  subcategories: [...feelings, ...qualities],
+  subcategories: [...feelings, ...senses, ...qualities],
 };
