@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './standIns/previewLog';
 import { registerRootComponent } from 'expo';
 import App from '../App';
 import { parsePreviewParameters } from './previewParameters';

@@ -11,9 +11,11 @@ const BUNDLE_SCRIPT_TAGS = /<script src="[^"]+"[^>]*><\/script>/g;
 async function buildPreview(outputDirectory) {
   await runExpo([
     'export',
+    '--platform',
+    'web',
+    '--output-dir',
+    outputDirectory,
     __dirname,
-    '--platform=web',
-    `--output-dir=${outputDirectory}`,
   ]);
   // Expo names the hashed bundles in index.html. preview.html gets them in place of Metro's.
   const indexPath = path.join(outputDirectory, 'index.html');

@@ -19,7 +19,7 @@ async function checkPortIsFree(port) {
 
 function startMetro(isLanEnabled) {
   const hostOption = isLanEnabled ? '--lan' : '--localhost';
-  return startExpo(['start', hostOption, `--port=${METRO_PORT}`], {
+  return startExpo(['start', hostOption, '--port', String(METRO_PORT)], {
     env: {
       EXPO_PUBLIC_FOLDER: 'dev/public',
       EXPO_PUBLIC_SERVER_URL: process.env.EXPO_PUBLIC_SERVER_URL ?? API_URL,

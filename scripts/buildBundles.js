@@ -87,9 +87,11 @@ async function buildBundles() {
   await runExpo(
     [
       'export',
-      ...PLATFORMS.map(platform => `--platform=${platform}`),
-      '--source-maps=external',
-      `--output-dir=${BUNDLE_DIRECTORY}`,
+      ...PLATFORMS.flatMap(platform => ['--platform', platform]),
+      '--source-maps',
+      'external',
+      '--output-dir',
+      BUNDLE_DIRECTORY,
       // The Hermes compiler has no build for Linux on Arm.
       ...(process.platform === 'linux' && process.arch === 'arm64'
         ? ['--no-bytecode']

@@ -96,6 +96,14 @@ export async function launchDevice(
       onProblem(`${name}: ${message.text().slice(0, MAX_MESSAGE_LENGTH)}`);
     }
   });
+  page.on('response', response => {
+    if (
+      response.status() === 404 &&
+      response.url().startsWith(`${previewUrl}/`)
+    ) {
+      onProblem(`${name} is missing the asset ${response.url()}`);
+    }
+  });
   watchForeignRequests(page, [previewUrl, apiUrl], url =>
     onProblem(`${name} requested ${url}`),
   );

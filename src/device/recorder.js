@@ -37,6 +37,7 @@ export function createRecorderDevice() {
       let newRecorder;
       try {
         await setRecordingAllowed(true);
+        // eslint-disable-next-line import/namespace -- The native module defines its classes at run time.
         newRecorder = new AudioModule.AudioRecorder(getRecordingOptions());
         await newRecorder.prepareToRecordAsync();
         newRecorder.record();

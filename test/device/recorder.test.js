@@ -1,5 +1,4 @@
 import {
-  AudioModule,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
@@ -18,6 +17,7 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
   require('../support/fileSystemMock').createFileSystemMock(),
 );
 
+const { AudioModule } = jest.requireMock('expo-audio');
 const fileSystem = jest.requireMock('@dr.pogodin/react-native-fs');
 
 const PLAYBACK_MODE = { allowsRecording: false, playsInSilentMode: true };

@@ -2,6 +2,9 @@ import sharp from 'sharp';
 
 const HIDDEN_TEXT_STYLE =
   '* { -webkit-text-fill-color: transparent !important } #preview-caption { display: none }';
+/** Icon fonts use the private use area, and an icon needs less contrast than text. */
+const ICON_GLYPH = /^[\ue000-\uf8ff]$/;
+const MIN_ICON_CONTRAST = 3;
 const SAMPLE_POSITIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
@@ -54,10 +57,15 @@ export async function findContrastProblems(page, texts, minContrast) {
     .toBuffer({ resolveWithObject: true });
   return texts
     .filter(text => !text.isDisabled)
-    .map(text => ({ ...text, ratio: measureContrast(text, pixels) }))
-    .filter(({ ratio }) => ratio < minContrast)
+    .map(text => ({
+      ratio: measureContrast(text, pixels),
+      ...(ICON_GLYPH.test(text.text)
+        ? { name: 'an icon', minRatio: MIN_ICON_CONTRAST }
+        : { name: text.text, minRatio: minContrast }),
+    }))
+    .filter(({ ratio, minRatio }) => ratio < minRatio)
     .map(
-      ({ text, ratio }) =>
-        `contrast is ${ratio.toFixed(2)}, under ${minContrast}: ${text}`,
+      ({ name, ratio, minRatio }) =>
+        `contrast is ${ratio.toFixed(2)}, under ${minRatio}: ${name}`,
     );
 }

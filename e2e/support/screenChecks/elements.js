@@ -27,7 +27,7 @@ export function listUncoveredElements() {
   function isUncovered(element) {
     const { left, top, width, height } = element.getBoundingClientRect();
     const [x, y] = [left + width / 2, top + height / 2];
-    if (width === 0 || height === 0 || isScrolledAway(element, x, y)) {
+    if (width + height === 0 || isScrolledAway(element, x, y)) {
       return false;
     }
     const stack = document.elementsFromPoint(x, y);
