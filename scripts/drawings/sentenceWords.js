@@ -14,6 +14,19 @@ const {
   transformLayers,
 } = require('./parts');
 
+const SWATCH_COLORS = {
+  red: '#E02424',
+  blue: '#1D63E0',
+  yellow: '#FFE014',
+  white: '#FFFFFF',
+  black: '#111111',
+  green: '#1FA343',
+  pink: '#FF9CC2',
+  orange: '#FF8A14',
+  purple: '#8A3FC9',
+  brown: '#80502A',
+};
+
 const DIGIT_PATHS = [
   'M-5-8 1-13V13',
   'M-8-7Q-6-13 0-13 13-11 4 1L-8 13H8',
@@ -62,7 +75,12 @@ module.exports = {
       createNumber(index + 1),
     ]),
   ),
-  color_pink: createSvg(drawCircle(36, 36, 31, COLORS.pink)),
+  ...Object.fromEntries(
+    Object.entries(SWATCH_COLORS).map(([name, color]) => [
+      `color_${name}`,
+      createSvg(drawCircle(36, 36, 30, color)),
+    ]),
+  ),
   girls_older_brother: createGirlsSibling('brother'),
   girls_older_sister: createGirlsSibling('sister'),
   face: createSvg(
