@@ -27,9 +27,13 @@ class Principal:
     token_expires_at: datetime
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.token_secret.get_secret_value(), ALGORITHM)
+
+
 def encode_token(settings: Settings, device_id: UUID, expires_at: datetime) -> str:
     claims = {"sub": str(device_id), "aud": AUDIENCE, "exp": expires_at}
-    return jwt.encode(claims, settings.token_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 def issue_token(session: Session, settings: Settings, profile_id: UUID) -> str:
@@ -46,7 +50,7 @@ def authenticate_token(
     try:
         claims = jwt.decode(
             token,
-            settings.token_secret.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[ALGORITHM],
             audience=AUDIENCE,
             options={"require": ["sub", "exp"]},
