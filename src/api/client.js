@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createHttpClient } from 'axios';
 import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -17,7 +17,7 @@ function throwApiError(error) {
 
 /** Every method rejects with an ApiError. */
 export function createApiClient({ serverUrl, network, files }) {
-  const http = axios.create({
+  const http = createHttpClient({
     baseURL: serverUrl,
     timeout: REQUEST_TIMEOUT_MS,
     adapter: network.httpAdapter,
@@ -51,17 +51,21 @@ export function createApiClient({ serverUrl, network, files }) {
   return {
     liveUpdatesUrl: http.getUri({ url: '/live' }).replace(/^http/, 'ws'),
 
+    /** @returns {Promise<import('./schema').SignInResponse>} */
     signInWithCode: code =>
       requestJson(null, { method: 'post', url: '/auth/code', data: { code } }),
 
+    /** @returns {Promise<import('./schema').ProfileResponse>} */
     getProfile: token => requestJson(token, { url: '/auth/profile' }),
 
     signOut: token =>
       sendRequest(token, { method: 'post', url: '/auth/sign-out' }),
 
+    /** @returns {Promise<import('./schema').PullResponse>} */
     pullChanges: (token, params) =>
       requestJson(token, { url: '/sync', params }),
 
+    /** @returns {Promise<import('./schema').PushResponse>} */
     pushRecords: (token, data) =>
       requestJson(token, { method: 'post', url: '/sync', data }),
 

@@ -6,6 +6,6 @@ export const MAX_SENTENCE_LENGTH = 1000;
 export const MAX_NOTES_LENGTH = 5000;
 
 export const MAX_PUSH_RECORD_COUNT = 500;
-export const MAX_PUSH_BYTES = 2_000_000;
-export const MAX_MEDIA_BYTES = 10_000_000;
+export const MAX_PUSH_BYTES = 2 * 1024 * 1024;
+export const MAX_MEDIA_BYTES = 10 * 1024 * 1024;
 export const MAX_IMAGE_PIXELS = 25_000_000;

@@ -9,7 +9,7 @@ import {
 
 /** The part of Node's crypto API that the app uses. */
 export function createCryptoDevice() {
-  // Defines the global `crypto`, which uuid needs and Hermes lacks.
+  // Defines the globals `crypto` and `Buffer`, which Hermes lacks.
   install();
   return { Buffer, createCipheriv, createDecipheriv, createHmac, randomBytes };
 }

@@ -77,6 +77,10 @@ export function findBackfill(state, scope) {
   );
 }
 
+export function countIncompleteStreams(state) {
+  return state.streams.filter(stream => !stream.isComplete).length;
+}
+
 export function hasPulledScope(state, scope, studentId = null) {
   return state.streams
     .filter(stream => stream.scope === scope)

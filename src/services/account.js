@@ -63,15 +63,15 @@ export function createAccountService({ device, ...shared }) {
   /** Another profile's rows stay on the device, out of reach, until it signs in again. */
   async function completeSignIn(profile, token) {
     await profileServices?.records.flush();
+    await secrets.writeToken(profile.id, token);
     await storage.transact(context =>
       writeDeviceEntry(context, PROFILE_ENTRY, profile),
     );
     if (profileServices?.session.profile.id === profile.id) {
-      await profileServices.session.replaceToken(token);
+      profileServices.session.setToken(token);
       profileServices.sync.reconnect();
       return;
     }
-    await secrets.writeToken(profile.id, token);
     const nextServices = prepareProfile(profile, token);
     await nextServices.sync.pullFirstPage();
     await deletePlainFiles();
@@ -121,7 +121,8 @@ export function createAccountService({ device, ...shared }) {
 
       // Offline, the server keeps the device until its token expires.
       api.signOut(token).catch(() => {});
-      await Promise.all([
+      // A token or file that outlives its profile entry is never read again.
+      await Promise.allSettled([
         secrets.deleteToken(),
         files.deleteFile(getProfileMediaDirectory(files, profile.id)),
         deletePlainFiles(),

@@ -69,11 +69,15 @@ export function createSession({ profile, token, storage, secrets, ...shared }) {
     getToken: () => currentToken,
     needsSignIn: () => needsSignIn,
 
-    async replaceToken(newToken) {
-      assertNotClosed();
-      await secrets.writeToken(profile.id, newToken);
+    setToken(newToken) {
       currentToken = newToken;
       setNeedsSignIn(false);
+    },
+
+    async renewToken(newToken) {
+      assertNotClosed();
+      await secrets.writeToken(profile.id, newToken);
+      session.setToken(newToken);
     },
 
     /** Calls `sendRequest(token)`. A 401 sets `needsSignIn` and changes no data. */

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+// The host component's name, because the Node test project cannot import react-native.
+const View = 'View';
 
 /** Drive it with `fireEvent(screen.getByTestId('web-sign-in'), 'token', token)`, 'error' or 'load'. */
 export function createFakeWebSignInView() {

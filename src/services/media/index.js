@@ -11,8 +11,10 @@ import { MediaError } from './MediaError';
 import { createMediaFiles } from './mediaFiles';
 import {
   createTransfers,
+  includesMedia,
   isSameMedia,
   listReferencedMedia,
+  listUnsentEntries,
   planTransfers,
 } from './transfers';
 
@@ -146,15 +148,14 @@ export function createMediaService(session, { records, onChange }) {
     const references = await listReferencedMedia(context);
     await deleteMediaEntries(
       context,
-      candidates.filter(
-        entry => !references.some(other => isSameMedia(other, entry)),
-      ),
+      candidates.filter(entry => !includesMedia(references, entry)),
     );
   }
 
   return {
     requestTransfers: task.requestRun,
     stop: task.stop,
+    listUnsentEntries,
 
     readStatuses: async context => getStatuses(await listMediaEntries(context)),
 
@@ -211,7 +212,7 @@ export function createMediaService(session, { records, onChange }) {
       await session
         .transact(async context => {
           const references = await listReferencedMedia(context);
-          if (references.some(other => isSameMedia(other, reference))) return;
+          if (includesMedia(references, reference)) return;
           await markMediaDeleting(context, reference);
         })
         .then(reconcileFiles)

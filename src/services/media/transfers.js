@@ -15,6 +15,10 @@ export function isSameMedia(first, second) {
   );
 }
 
+export function includesMedia(list, media) {
+  return list.some(other => isSameMedia(other, media));
+}
+
 /** Lists the `{studentId, mediaId}` pairs that stored records refer to. */
 export async function listReferencedMedia(context) {
   const changes = await listRecordsWithMedia(context);
@@ -24,6 +28,16 @@ export async function listReferencedMedia(context) {
       mediaId,
     })),
   );
+}
+
+/** Lists the files that a saved record refers to and the server does not have. */
+export async function listUnsentEntries(context) {
+  const entries = (await listMediaEntries(context)).filter(entry =>
+    ['waiting', 'refused'].includes(entry.state),
+  );
+  if (entries.length === 0) return [];
+  const references = await listReferencedMedia(context);
+  return entries.filter(entry => includesMedia(references, entry));
 }
 
 /** Maps each student whose consent the server already knows to its epoch. */
@@ -55,14 +69,10 @@ export async function planTransfers(context) {
   return {
     deletions,
     uploads: entries.filter(
-      entry =>
-        entry.state === 'waiting' &&
-        permitted.some(reference => isSameMedia(reference, entry)),
+      entry => entry.state === 'waiting' && includesMedia(permitted, entry),
     ),
     downloads: permitted
-      .filter(
-        reference => !entries.some(entry => isSameMedia(entry, reference)),
-      )
+      .filter(reference => !includesMedia(entries, reference))
       .map(reference => ({
         ...reference,
         consentEpoch: consentEpochs.get(reference.studentId),

@@ -27,8 +27,9 @@ async function writeLocalEdits(context, edits) {
     const previous = await readRecord(context, edit);
     const editedAtMs = Date.parse(edit.record.updatedAt);
     const record = mergeLocalEdit(edit, previous, editedAtMs);
-    await writeQueuedRecords(context, [{ type: edit.type, record }]);
-    changes.push({ type: edit.type, record });
+    const change = { type: edit.type, record };
+    if (record !== previous) await writeQueuedRecords(context, [change]);
+    changes.push(change);
   }
   return changes;
 }
@@ -52,7 +53,7 @@ async function discardRecord(context, { type, recordKey, studentId }) {
   await schedulePullFromStart(context, type, studentId);
 }
 
-/** Reads and writes one profile's records. `onLocalWrite` runs after each commit. */
+/** Reads and writes one profile's records. `onLocalWrite` runs when there is work for sync. */
 export function createRecordsService(session, { onLocalWrite }) {
   const corruptRowKeys = new Set();
   const getWindowStartMs = () => session.clock.now() - RECENT_WINDOW_MS;
@@ -60,7 +61,7 @@ export function createRecordsService(session, { onLocalWrite }) {
   const writeQueue = createWriteQueue(session, changes => {
     session.emit('syncStatusChanged', { hasStorageError: false });
     publishStoredChanges(changes);
-    onLocalWrite();
+    if (changes.length > 0) onLocalWrite();
   });
 
   /** The store already shows a pending write, which is newer than `changes`. */
@@ -94,6 +95,7 @@ export function createRecordsService(session, { onLocalWrite }) {
       return [];
     });
     corruptRowKeys.delete(rowKey);
+    onLocalWrite();
   };
 
   return {

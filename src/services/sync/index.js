@@ -1,10 +1,10 @@
 import {
+  countIncompleteStreams,
   findBackfill,
   findPermanentStream,
   hasPulledScope,
   INITIAL_PULL_STATE,
 } from '../../domain/pullState';
-import { listMediaEntries } from '../../storage/mediaTable';
 import {
   countQueueEntries,
   resetRefusedEntries,
@@ -38,17 +38,19 @@ export function createSyncService(session, { records, media, saveClock }) {
 
   async function readUnsentCounts(context) {
     const { queuedCount, refusedCount } = await countQueueEntries(context);
-    const mediaEntries = await listMediaEntries(context);
-    const countMedia = state =>
-      mediaEntries.filter(entry => entry.state === state).length;
+    const unsentMedia = await media.listUnsentEntries(context);
+    const refusedMedia = unsentMedia.filter(({ state }) => state === 'refused');
     return {
-      unsentCount: queuedCount + countMedia('waiting') + countMedia('refused'),
-      refusedCount: refusedCount + countMedia('refused'),
+      unsentCount: queuedCount + unsentMedia.length,
+      refusedCount: refusedCount + refusedMedia.length,
     };
   }
 
   const publishUnsentCounts = async () =>
     publishStatus(await session.read(readUnsentCounts));
+
+  // A failed count is corrected by the next sync.
+  const refreshUnsentCounts = () => publishUnsentCounts().catch(() => {});
 
   async function pullPage({ scope, studentId, cursor }) {
     const page = await clock.synchronize(() =>
@@ -59,16 +61,19 @@ export function createSyncService(session, { records, media, saveClock }) {
     const result = await session.transact(context =>
       applyPage(context, { scope, studentId, cursor }, page),
     );
-    const hasNewProgress =
-      JSON.stringify(pullState.streams.map(stream => stream.isComplete)) !==
-      JSON.stringify(result.pullState.streams.map(stream => stream.isComplete));
+    const hasCompletedStream =
+      countIncompleteStreams(result.pullState) <
+      countIncompleteStreams(pullState);
     pullState = result.pullState;
 
     session.emit('studentsChanged', pullState.students);
     records.publishStoredChanges(result.changes);
-    if (hasNewProgress) session.emit('recordsStored');
-    if (result.hasPurgedMedia) await media.deletePurgedFiles();
-    if (page.renewedToken) await session.replaceToken(page.renewedToken);
+    if (hasCompletedStream) session.emit('recordsStored');
+    if (result.hasPurgedMedia) {
+      await media.deletePurgedFiles();
+      task.scheduleRun(PUSH_DELAY_MS);
+    }
+    if (page.renewedToken) await session.renewToken(page.renewedToken);
     await saveClock();
     return page.hasMore;
   }
@@ -187,10 +192,10 @@ export function createSyncService(session, { records, media, saveClock }) {
     /** Counts a local change at once, and sends it shortly afterwards. */
     handleLocalChange() {
       task.scheduleRun(PUSH_DELAY_MS);
-      return publishUnsentCounts().catch(handleSyncError);
+      refreshUnsentCounts();
     },
 
-    refreshUnsentCounts: () => publishUnsentCounts().catch(handleSyncError),
+    refreshUnsentCounts,
 
     hasPulledHistory: studentId =>
       hasPulledScope(pullState, 'history', studentId),

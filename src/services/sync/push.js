@@ -18,7 +18,7 @@ function limitBatchSize(entries) {
   });
 }
 
-/** @returns {import('../../api/schema').PushRequest} */
+/** @returns {import('../../api/schema').RecordBatch} */
 function createPushRequest(entries) {
   const request = {};
   entries.forEach(({ type, record }) => (request[type] ??= []).push(record));

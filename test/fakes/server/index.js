@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { URL } from 'node:url';
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 import { createDefaultSettingsRecord } from '../../../src/domain/settings';
 import { createRecordStore } from './recordStore';
 import { routeRequest } from './routes';
@@ -159,7 +159,7 @@ export function createFakeServer() {
       });
       const result = { headers: {}, ...response, data: cloneJson(data) };
       if (config.validateStatus(result.status)) return result;
-      throw new axios.AxiosError('Request failed', null, config, null, result);
+      throw new AxiosError('Request failed', null, config, null, result);
     },
 
     async upload({ url, headers, bytes }) {
