@@ -2,13 +2,21 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import { createInstance } from 'i18next';
 import common from './ko/common';
+import device from './ko/device';
+import gate from './ko/gate';
+import guardian from './ko/guardian';
 import player from './ko/player';
+import openEnded from './ko/openEnded';
 import signIn from './ko/signIn';
 import today from './ko/today';
 
 const translation = {
   common,
+  device,
+  gate,
+  guardian,
   player,
+  openEnded,
   signIn,
   today,
 };

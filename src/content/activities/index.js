@@ -1,12 +1,25 @@
+import aac from './aac';
 import auditory from './auditory';
+import daily from './daily';
 import language from './language';
 import number from './number';
+import sensory from './sensory';
+import speech from './speech';
 import visual from './visual';
 
 export { createCustomActivity } from './customActivity';
 export { generateItems, ITEMS_PER_RUN } from './generateItems';
 
-export const ACTIVITIES = [...visual, ...number, ...auditory, ...language];
+export const ACTIVITIES = [
+  ...visual,
+  ...number,
+  ...auditory,
+  ...language,
+  ...aac,
+  ...speech,
+  ...daily,
+  ...sensory,
+];
 
 const ACTIVITIES_BY_ID = new Map(
   ACTIVITIES.map(activity => [activity.id, activity]),

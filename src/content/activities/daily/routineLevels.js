@@ -1,0 +1,130 @@
+import { TASKS } from '../../routines';
+import { createPictureVisual, createStripVisual } from '../../visuals';
+import { createPictureOption } from '../playOptions';
+
+const PLAY_ACTIONS = {
+  verb_swim: '수영하기',
+  verb_read: '책 읽기',
+  verb_sing: '노래하기',
+  verb_kick: '공 차기',
+  verb_draw: '그림 그리기',
+  verb_ride: '자전거 타기',
+  verb_stack: '블록 쌓기',
+};
+const NARRATED_STEP_LIMIT = 3;
+
+function getSteps(taskId) {
+  return TASKS.find(task => task.id === taskId).steps;
+}
+
+function createStepOption({ pictureId, label }) {
+  return createPictureOption(pictureId, label);
+}
+
+/** Returns every selection of `count` of `values` that keeps their order. */
+function listSubsequences(values, count) {
+  if (count === 0) {
+    return [[]];
+  }
+  return values.flatMap((value, index) =>
+    listSubsequences(values.slice(index + 1), count - 1).map(rest => [
+      value,
+      ...rest,
+    ]),
+  );
+}
+
+function listBlanks(strips, isLastBlank) {
+  return strips.flatMap(steps =>
+    (isLastBlank ? [steps.length - 1] : steps.map((_, index) => index)).map(
+      blankIndex => ({ steps, blankIndex }),
+    ),
+  );
+}
+
+function formatQuestion({ steps, blankIndex }) {
+  if (blankIndex === steps.length - 1) {
+    return '다음에는 무엇을 할까요?';
+  }
+  return blankIndex === 0
+    ? '그 전에는 무엇을 할까요?'
+    : '빈칸에는 무엇을 할까요?';
+}
+
+function createStripQuestion(target, distractors) {
+  const { steps, blankIndex } = target;
+  const answer = steps[blankIndex];
+  return {
+    key: `${steps.map(step => step.id).join()}:${blankIndex}`,
+    text: formatQuestion(target),
+    sample: createStripVisual(
+      steps.map(step =>
+        step === answer ? null : createPictureVisual(step.pictureId),
+      ),
+    ),
+    narration: steps.map(step => (step === answer ? '여기는?' : step.label)),
+    isNarrated: steps.length <= NARRATED_STEP_LIMIT,
+    answer: createStepOption(answer),
+    answerText: answer.spokenText.replace(/\.$/, ''),
+    distractors,
+  };
+}
+
+/**
+ * A strip of `stepCounts` steps of `taskId` with one blank. The distractors are play actions,
+ * or the steps of `otherTaskId`, so the answer is the only choice that belongs to the routine.
+ */
+export function createRoutineLevel(
+  description,
+  { taskId, stepCounts, isLastBlank = false, otherTaskId },
+) {
+  const listDistractors = () =>
+    otherTaskId
+      ? getSteps(otherTaskId).map(createStepOption)
+      : Object.entries(PLAY_ACTIONS).map(([pictureId, label]) =>
+          createPictureOption(pictureId, label),
+        );
+  return {
+    description,
+    allowsPhotos: false,
+    listTargets: () =>
+      listBlanks(
+        stepCounts.flatMap(count => listSubsequences(getSteps(taskId), count)),
+        isLastBlank,
+      ),
+    createQuestion: (target, { random }) =>
+      createStripQuestion(target, random.shuffle(listDistractors())),
+  };
+}
+
+/** Three consecutive steps of `taskId` with one blank. The distractors are its other steps, so only order decides. */
+export function createOrderLevel(description, taskId) {
+  return {
+    description,
+    allowsPhotos: false,
+    listTargets() {
+      const steps = getSteps(taskId);
+      return listBlanks(
+        steps.slice(2).map((_, index) => steps.slice(index, index + 3)),
+        false,
+      );
+    },
+    createQuestion(target, { random }) {
+      const hiddenSteps = getSteps(taskId).filter(
+        step => !target.steps.includes(step),
+      );
+      const shownSteps = target.steps.filter(
+        (_, index) => index !== target.blankIndex,
+      );
+      const question = createStripQuestion(
+        target,
+        [...random.shuffle(hiddenSteps), ...shownSteps].map(createStepOption),
+      );
+      const isInnerBlank = target.blankIndex === 1;
+      return {
+        ...question,
+        text: isInnerBlank ? question.text : `바로 ${question.text}`,
+      };
+    },
+  };
+}

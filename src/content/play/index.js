@@ -1,0 +1,3 @@
+export * from './backdrops';
+export * from './mouthShapes';
+export * from './sprites';

@@ -1,0 +1,6 @@
+export {
+  createPlayState,
+  getSegment,
+  listVisibleOptions,
+  reducePlay,
+} from './playReducer';
