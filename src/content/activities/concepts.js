@@ -24,7 +24,7 @@ export function parseLexemes(idList) {
 const DOMAINS = {
   food: [
     'apple banana strawberry tangerine grapes watermelon peach kiwi pineapple cherry lemon',
-    'carrot cucumber tomato potato sweet_potato corn broccoli cabbage onion mushroom chili_pepper eggplant garlic',
+    'carrot cucumber tomato potato sweet_potato corn broccoli cabbage onion chili_pepper eggplant garlic',
     'rice ramen dumpling fried_chicken pizza hamburger sandwich spaghetti sushi egg cheese',
     'bread ice_cream cookie candy chocolate cake french_fries doughnut popcorn pudding peanut milk juice',
   ],

@@ -30,8 +30,8 @@ const ARRANGEMENTS = {
     subject: { x: 50, y: 71, size: 54 },
   },
   behind: {
-    prop: { x: 40, y: 55, size: 78 },
-    subject: { x: 75, y: 53 },
+    prop: { x: 60, y: 55, size: 78 },
+    subject: { x: 25, y: 53 },
     isOccluded: true,
   },
 };

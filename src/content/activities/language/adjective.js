@@ -14,7 +14,7 @@ import {
   OBJECT_COLORS,
   TINTABLE_OBJECTS,
 } from '../colors';
-import { FAMILIAR_CONCEPTS } from '../concepts';
+import { parseLexemes } from '../concepts';
 import { defineListenActivity } from '../kinds';
 import {
   createChoices,
@@ -28,6 +28,11 @@ import {
 /** The answer's size, then the distractors' from the opposite extreme. Graded sizes leave no odd one out. */
 const DESCENDING_SIZES = [96, 28, 56, 42, 68];
 const ASCENDING_SIZES = [28, 96, 64, 80, 48];
+
+/** Where these have a photo, it is a cut-out of one object. */
+const SIZED_OBJECTS = parseLexemes(
+  'elephant pig car bus basketball flower airplane bicycle guitar truck apple teddy_bear house gift',
+);
 
 const BIG = { attributive: '큰', opposite: '작은', sizes: DESCENDING_SIZES };
 const SMALL = { attributive: '작은', opposite: '큰', sizes: ASCENDING_SIZES };
@@ -140,13 +145,13 @@ export default defineListenActivity({
   levels: [
     createComparisonLevel(
       '큰 것을 찾아요.',
-      FAMILIAR_CONCEPTS,
+      SIZED_OBJECTS,
       [BIG],
       createResizedPicture,
     ),
     createComparisonLevel(
       '큰 것인지 작은 것인지 듣고 찾아요.',
-      FAMILIAR_CONCEPTS,
+      SIZED_OBJECTS,
       [BIG, SMALL],
       createResizedPicture,
     ),

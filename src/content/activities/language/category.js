@@ -63,10 +63,9 @@ const NEAR_GROUPS = [
 const PARTNERS = [
   { setting: 'outdoors', sampleId: 'socks', lexemeId: 'shoes' },
   { setting: 'meal', sampleId: 'spoon', lexemeId: 'chopsticks' },
-  { setting: 'meal', sampleId: 'baby', lexemeId: 'baby_bottle' },
   { setting: 'desk', sampleId: 'notebook', lexemeId: 'pencil' },
   { setting: 'desk', sampleId: 'palette', lexemeId: 'paintbrush' },
-  { setting: 'door', sampleId: 'door', lexemeId: 'key' },
+  { setting: 'outdoors', sampleId: 'door', lexemeId: 'key' },
   { setting: 'outdoors', sampleId: 'rain', lexemeId: 'umbrella' },
   { setting: 'outdoors', sampleId: 'soccer', lexemeId: 'soccer_ball' },
   { setting: 'bathroom', sampleId: 'toilet', lexemeId: 'toilet_paper' },

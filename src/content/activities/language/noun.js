@@ -49,6 +49,9 @@ const CLUE_TARGETS = Object.entries(CLUES).flatMap(([category, lexemeIds]) =>
   })),
 );
 
+/** These names can also cover a neighbour in their category: a truck is a 자동차. */
+const BROAD_NAME_IDS = ['car', 'bread', 'fish', 'rice'];
+
 function createNameLevel(description, concepts, pickDistractors) {
   return {
     description,
@@ -117,7 +120,7 @@ export default defineListenActivity({
     ),
     createNameLevel(
       '종류가 같은 것들 사이에서 찾아요.',
-      CONCEPTS,
+      CONCEPTS.filter(concept => !BROAD_NAME_IDS.includes(concept.id)),
       pickSameCategory,
     ),
     {

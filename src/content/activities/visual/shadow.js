@@ -12,7 +12,7 @@ const DISTINCT_OUTLINES = [
 
 const CATEGORY_OUTLINES = [
   'elephant giraffe rabbit snake kangaroo turtle dinosaur',
-  'apple banana cherry pineapple carrot broccoli mushroom',
+  'apple banana cherry pineapple carrot broccoli',
   'car bicycle airplane helicopter sailboat rocket kick_scooter',
   't_shirt pants socks dress glasses',
   'chair key broom hammer kettle ladder',
