@@ -10,10 +10,16 @@ import { createTargetRegistry } from './targetRegistry';
  */
 export function createSelectionController() {
   const listeners = new Set();
-  let state = { hasActiveScope: false, hold: null, scan: null };
+  let state = {
+    access: undefined,
+    hasActiveScope: false,
+    hold: null,
+    scan: null,
+  };
   let isAudioPlaying = false;
   // The handlers of long press, dwell or scanning; null for direct touch.
   let accessInput = null;
+  let settingsStack = [];
 
   function updateState(name, value) {
     if (state[name] !== value) {
@@ -56,18 +62,26 @@ export function createSelectionController() {
     });
   }
 
+  function applySettings(newStack) {
+    settingsStack = newStack;
+    accessInput?.dispose();
+    accessInput =
+      newStack.length > 0
+        ? createAccessInput(newStack[newStack.length - 1])
+        : null;
+    accessInput?.handleAudioChange?.(isAudioPlaying);
+    updateState('access', newStack[newStack.length - 1]?.access);
+  }
+
   return {
     openScope: registry.openScope,
     addTarget: registry.addTarget,
 
-    /** Applies the access settings, and returns a function that stops their timers. */
-    configure(settings) {
-      accessInput = createAccessInput(settings);
-      accessInput?.handleAudioChange?.(isAudioPlaying);
-      return () => {
-        accessInput?.dispose();
-        accessInput = null;
-      };
+    /** Applies access settings over any earlier ones, until the returned function is called. */
+    addSettings(settings) {
+      applySettings([...settingsStack, settings]);
+      return () =>
+        applySettings(settingsStack.filter(other => other !== settings));
     },
 
     handleDown(contact) {

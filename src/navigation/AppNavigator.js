@@ -6,13 +6,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { ROUTES } from './routeNames';
 import { ADULT_SCREENS, CHILD_SCREENS, ENTRY_SCREENS } from './screens';
+import { useGateRelock } from './useGateRelock';
 
 const Stack = createNativeStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false };
 const DOCUMENT_TITLE = { enabled: false };
 
-// A child's targets never move under a finger, and an edge swipe never leaves a screen.
+// A child's targets never move under a finger, and an edge swipe never leaves
+// a child screen or the gate.
 const CHILD_SCREEN_OPTIONS = { animation: 'none', gestureEnabled: false };
 
 function renderScreens(loaders) {
@@ -24,6 +26,7 @@ function renderScreens(loaders) {
 /** Launches on Today, or on Sign-in when the device has no profile. */
 export default function AppNavigator({ isSignedIn }) {
   const navigationRef = useNavigationContainerRef();
+  useGateRelock(navigationRef);
 
   useEffect(() => {
     if (!isSignedIn && navigationRef.isReady()) {
@@ -39,8 +42,8 @@ export default function AppNavigator({ isSignedIn }) {
       >
         <Stack.Group screenOptions={CHILD_SCREEN_OPTIONS}>
           {renderScreens(CHILD_SCREENS)}
+          {renderScreens(ENTRY_SCREENS)}
         </Stack.Group>
-        {renderScreens(ENTRY_SCREENS)}
         {renderScreens(ADULT_SCREENS)}
       </Stack.Navigator>
     </NavigationContainer>

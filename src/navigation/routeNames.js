@@ -20,5 +20,23 @@ export const ROUTES = {
 
   adultGate: 'AdultGate',
   guardianSettings: 'GuardianSettings',
+  accessPractice: 'AccessPractice',
+  syncStatus: 'SyncStatus',
+  voiceHelp: 'VoiceHelp',
+  appLockHelp: 'AppLockHelp',
+  privacy: 'Privacy',
+  credits: 'Credits',
+  consent: 'Consent',
+  tileList: 'TileList',
+  sceneList: 'SceneList',
+  boardPrint: 'BoardPrint',
+  dayEditor: 'DayEditor',
+  guardianReport: 'GuardianReport',
+
   teacherHome: 'TeacherHome',
+  analysis: 'Analysis',
+  worksheets: 'Worksheets',
+  guides: 'Guides',
+  guide: 'Guide',
+  printPreview: 'PrintPreview',
 };

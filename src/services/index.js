@@ -6,6 +6,7 @@ import { createEventEmitter } from './events';
 import { createPrintService } from './print';
 import { createSoundService } from './sound';
 import { createSpeechService } from './speech';
+import { createSystemDialogTracker } from './systemDialogs';
 
 const NOT_STORED = { isStored: false };
 
@@ -54,6 +55,7 @@ export function createServices({
   const createId = () => createUuid({ random: crypto.randomBytes(16) });
   const events = createEventEmitter();
   const print = createPrintService({ printer: device.printer });
+  const systemDialogs = createSystemDialogTracker();
 
   const account = createAccountService({
     api: createApiClient({ serverUrl: config.serverUrl, network, files }),
@@ -69,6 +71,8 @@ export function createServices({
       Promise.allSettled([
         files.deleteFile(files.directories.temporary),
         print.deleteFiles(),
+        device.photoPicker.deleteTemporaryFiles(),
+        device.recorder.deleteTemporaryFiles(),
       ]),
   });
 
@@ -79,13 +83,14 @@ export function createServices({
     config,
     createId,
     events,
-    print,
+    print: systemDialogs.trackMethods(print, ['printHtml', 'sharePdf']),
+    systemDialogs,
     sound: createSoundService(device.sound),
     speech: createSpeechService(device.speech),
     keepAwake: device.keepAwake,
     keyEvents: device.keyEvents,
-    photoPicker: device.photoPicker,
-    recorder: device.recorder,
+    photoPicker: systemDialogs.trackMethods(device.photoPicker, ['pickPhoto']),
+    recorder: systemDialogs.trackMethods(device.recorder, ['start']),
     systemSettings: device.systemSettings,
     WebSignInView: device.WebSignInView,
   };

@@ -102,12 +102,12 @@ export function createSpeechService(device) {
   }
 
   /** Resolves to 'finished', 'interrupted', 'failed' or 'noVoice'. Never rejects. */
-  function speak(text, { isSlow = false } = {}) {
+  function speak(text, { isSlow = false, rate = speechRate } = {}) {
     settleUtterance('interrupted');
     return new Promise(resolve => {
       const utterance = {
         text,
-        rate: ENGINE_RATES[speechRate] * (isSlow ? SLOW_RATE_FACTOR : 1),
+        rate: ENGINE_RATES[rate] * (isSlow ? SLOW_RATE_FACTOR : 1),
         resolve,
         // Some engines never report the end of an utterance.
         timeoutId: setTimeout(

@@ -54,7 +54,7 @@ export function createSelectionDriver(access, rows) {
   const touchDown = (point, id = 1) => controller.handleDown({ id, ...point });
   const touchUp = (point, id = 1) => controller.handleUp({ id, ...point });
 
-  controller.configure({
+  controller.addSettings({
     access,
     dwellMs: DWELL_MS,
     scanIntervalMs: SCAN_INTERVAL_MS,

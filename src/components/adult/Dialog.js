@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -28,12 +29,15 @@ export default function Dialog({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // A modal would otherwise stay above the gate when it locks again.
+  const isFocused = useIsFocused();
   const margins = {
     marginTop: insets.top + PAGE_MARGIN,
     marginBottom: insets.bottom + PAGE_MARGIN,
   };
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

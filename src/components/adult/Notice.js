@@ -4,7 +4,7 @@ import { RADII } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
 
-const TONES = {
+export const TONES = {
   info: { icon: 'information-circle', color: 'primary', fill: 'primarySoft' },
   success: { icon: 'checkmark-circle', color: 'success', fill: 'successSoft' },
   warning: { icon: 'alert-circle', color: 'accentText', fill: 'accentSoft' },

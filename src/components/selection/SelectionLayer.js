@@ -61,9 +61,13 @@ export default function SelectionLayer({ children }) {
     controller.subscribe,
     () => controller.getState().hasActiveScope,
   );
+  const appliedAccess = useSyncExternalStore(
+    controller.subscribe,
+    () => controller.getState().access,
+  );
 
   useEffect(
-    () => controller.configure({ access, dwellMs, scanIntervalMs }),
+    () => controller.addSettings({ access, dwellMs, scanIntervalMs }),
     [controller, access, dwellMs, scanIntervalMs],
   );
   useEffect(() => {
@@ -75,7 +79,7 @@ export default function SelectionLayer({ children }) {
   );
 
   // Subscribing only on child screens restarts the key listener after text entry.
-  const usesKeys = isEnabled && access === 'switchScan';
+  const usesKeys = isEnabled && appliedAccess === 'switchScan';
   useEffect(
     () =>
       usesKeys ? services.keyEvents.subscribe(controller.handleKey) : undefined,
@@ -83,8 +87,12 @@ export default function SelectionLayer({ children }) {
   );
 
   const gesture = useMemo(
-    () => createGesture(controller, { isEnabled, isDwell: access === 'dwell' }),
-    [controller, isEnabled, access],
+    () =>
+      createGesture(controller, {
+        isEnabled,
+        isDwell: appliedAccess === 'dwell',
+      }),
+    [controller, isEnabled, appliedAccess],
   );
 
   return (

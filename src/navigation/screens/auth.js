@@ -1,5 +1,7 @@
 import { ROUTES } from '../routeNames';
 
 export default {
+  [ROUTES.adultGate]: () =>
+    require('../../screens/auth/AdultGateScreen').default,
   [ROUTES.signIn]: () => require('../../screens/auth/SignInScreen').default,
 };

@@ -1,4 +1,5 @@
 import auth from './auth';
+import guardian from './guardian';
 import home from './home';
 import player from './player';
 
@@ -13,4 +14,6 @@ export const ENTRY_SCREENS = {
 };
 
 /** Screens behind the adult gate. */
-export const ADULT_SCREENS = {};
+export const ADULT_SCREENS = {
+  ...guardian,
+};

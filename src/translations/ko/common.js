@@ -35,6 +35,16 @@ export default {
     tasks: '순서',
     breaks: '쉬기',
   },
+  saveFailed:
+    '저장 공간이 부족해 저장하지 못했어요. 공간을 비우면 다시 저장해요.',
+  decrease: '{{label}} 줄이기',
+  increase: '{{label}} 늘리기',
+  discard: {
+    title: '저장하지 않고 나갈까요?',
+    message: '고친 내용이 사라져요.',
+    confirm: '나가기',
+    cancel: '계속 고치기',
+  },
   startup: {
     failedTitle: '저장된 기록을 열지 못했어요',
     failedMessage:

@@ -1,10 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import ActivityGrid from '../../../components/child/ActivityGrid';
 import ChildScreen from '../../../components/child/ChildScreen';
 import { formatCount } from '../../../domain/grammar';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
 import FreePlay from './components/FreePlay';
@@ -39,15 +37,7 @@ export default function TodayScreen() {
   const { title, spokenText } = describeDay(entries, t);
 
   // Android Back must not take a child out of the app.
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => true,
-      );
-      return () => subscription.remove();
-    }, []),
-  );
+  useAndroidBack();
 
   return (
     <ChildScreen section="today" hasDarkHeader>

@@ -1,0 +1,75 @@
+import { expect, test } from '../support';
+
+const CHILD_SCREEN = { isChildScreen: true };
+const STAMPED = { status: 'done', stampedAt: new Date().toISOString() };
+
+test('sign-in', async ({ device, captureScreen }) => {
+  await device.enterDigits('00000');
+  await captureScreen(device, 'sign-in');
+
+  await device.enterDigits('000');
+  await device.setOffline(true);
+  await device.getButton('시작하기').tap();
+  await expect(device.page.getByRole('alert')).toBeVisible();
+  await captureScreen(device, 'sign-in-offline');
+});
+
+test('today with a plan', async ({ device, center, api, captureScreen }) => {
+  await api.assignActivities(center.teacher, center.student, [
+    { activityId: 'number-count', isHomework: true, ...STAMPED },
+    { activityId: 'auditory-animal', isHomework: true },
+    { activityId: 'visual-shadow' },
+    { activityId: 'daily-handwashing' },
+  ]);
+  await device.signIn(center.student);
+  await expect(device.getButton(/누구 소리일까요/)).toBeVisible();
+  await captureScreen(device, 'today', CHILD_SCREEN);
+});
+
+test('today with every stamp', async ({
+  device,
+  center,
+  api,
+  captureScreen,
+}) => {
+  await api.assignActivities(center.teacher, center.student, [
+    { activityId: 'number-count', ...STAMPED },
+    { activityId: 'visual-shadow', ...STAMPED },
+  ]);
+  await device.signIn(center.student);
+  await expect(device.page.getByText('다 했어요!')).toBeVisible();
+  await captureScreen(device, 'today-done', CHILD_SCREEN);
+});
+
+test('free play and the areas', async ({ device, center, captureScreen }) => {
+  await device.signIn(center.student);
+  await captureScreen(device, 'today-free-play', CHILD_SCREEN);
+  await device.selectTarget('놀이');
+  await captureScreen(device, 'areas', CHILD_SCREEN);
+  await device.selectTarget('수 놀이');
+  await captureScreen(device, 'area-activities', CHILD_SCREEN);
+});
+
+test('today with no voice', async ({ openDevice, center, captureScreen }) => {
+  const device = await openDevice({ parameters: { voice: 'missing' } });
+  await device.signIn(center.student);
+  await device.selectTarget('오늘 안내 듣기');
+  await expect(device.page.getByRole('alert')).toBeVisible();
+  await captureScreen(device, 'today-no-voice', CHILD_SCREEN);
+});
+
+test('today under switch scanning', async ({
+  device,
+  createCenter,
+  api,
+  captureScreen,
+}) => {
+  const { student } = await createCenter({ hasPlan: true });
+  await api.updateSettings(student, {
+    access: 'switchScan',
+    scanIntervalMs: 5000,
+  });
+  await device.signIn(student);
+  await expect(device.page.getByTestId('scan-ring')).toBeVisible();
+  await captureScreen(device, 'today-scanning', CHILD_SCREEN);
+});

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import AdultScreen from '../../../components/adult/AdultScreen';
+import DeviceLinks from '../../../components/adult/DeviceLinks';
+import DeviceNotices from '../../../components/adult/DeviceNotices';
+import { showToast } from '../../../components/adult/Toast';
+import Avatar from '../../../components/Avatar';
+import { useStudent } from '../../../hooks/useStudent';
+import { selectAccount } from '../../../state/account';
+import { selectSettings, updateSettings } from '../../../state/settings';
+import AccessSection from './components/AccessSection';
+import ActivitySection from './components/ActivitySection';
+import DisplaySection from './components/DisplaySection';
+import SpeechSection from './components/SpeechSection';
+import ToolLinks from './components/ToolLinks';
+
+/** A child's settings, for the guardian or a teacher. Every change is saved at once. */
+export default function GuardianSettingsScreen({ route }) {
+  const { studentId } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const student = useStudent(studentId);
+  const settings = useSelector(state => selectSettings(state, studentId));
+  const isTeacher = useSelector(selectAccount).profile?.role === 'teacher';
+
+  async function changeSettings(patch) {
+    const { isStored } = await dispatch(updateSettings(studentId, patch));
+    if (!isStored) {
+      showToast(t('common.saveFailed'), 'error');
+    }
+  }
+
+  const sectionProps = { settings, onChange: changeSettings };
+  return (
+    <AdultScreen
+      title={
+        isTeacher
+          ? t('guardian.teacherTitle', { student: student?.displayLabel })
+          : t('guardian.title')
+      }
+      accessory={<Avatar student={student} size={44} />}
+    >
+      <DeviceNotices />
+      <ToolLinks studentId={studentId} isTeacher={isTeacher} />
+      <ActivitySection {...sectionProps} />
+      <DisplaySection {...sectionProps} />
+      <AccessSection studentId={studentId} {...sectionProps} />
+      <SpeechSection {...sectionProps} />
+      {!isTeacher && <DeviceLinks />}
+    </AdultScreen>
+  );
+}

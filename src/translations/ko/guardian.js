@@ -1,0 +1,78 @@
+export default {
+  title: '보호자 설정',
+  teacherTitle: '{{student}} 설정',
+  seconds: '{{value}}초',
+  percent: '{{value}}%',
+  links: {
+    report: '학습 기록',
+    day: '일과 꾸미기',
+    tiles: '낱말 카드',
+    scenes: '생활 장면',
+    boards: '의사소통판 인쇄',
+    consent: '사진·음성 동의',
+  },
+  activity: {
+    title: '활동',
+    choiceCount: '선택지 수',
+    choiceCountOption: '{{count}}개',
+    waitSeconds: '기다리는 시간',
+    waitHint: '이 시간이 지나면 도움을 한 단계씩 줘요.',
+    parentMode: '부모 모드',
+    parentModeHint: '활동 화면 아래에 함께 하는 어른을 위한 안내가 나와요.',
+    quietCelebration: '조용한 칭찬',
+    quietCelebrationHint: '효과음과 움직임 없이 도장을 보여 줘요.',
+  },
+  display: {
+    title: '그림과 글자',
+    imageStyle: '그림 종류',
+    imageStyles: {
+      photo: '실물 사진',
+      realistic: '입체 그림',
+      drawing: '선 그림',
+    },
+    photoHint: '사진이 없는 낱말은 입체 그림으로 나와요.',
+    textScale: '글자 크기',
+    textSample: '오늘 할 일',
+    highContrast: '또렷한 화면',
+    highContrastHint: '진한 글자와 테두리로 보여 줘요.',
+  },
+  access: {
+    title: '누르는 방법',
+    methods: {
+      touch: '터치',
+      longPress: '길게',
+      switchScan: '스위치',
+      dwell: '머무르기',
+    },
+    hints: {
+      touch: '손을 뗄 때 골라요. 살짝 미끄러지거나 떨려도 한 번만 눌려요.',
+      longPress:
+        '동그라미가 다 찰 때까지 누르고 있으면 골라요. 스치는 손은 무시해요.',
+      switchScan:
+        '보라색 네모가 차례로 옮겨 가요. 스위치(스페이스, 엔터)나 화면 아무 곳이나 누르면 골라요.',
+      dwell: '포인터나 손가락이 그림 위에 머무르면 골라요. 밀고 들어와도 돼요.',
+    },
+    timings: {
+      switchScan: '옮겨 가는 간격',
+      longPress: '누르는 시간',
+      dwell: '머무르는 시간',
+    },
+    practice: '직접 해 보기',
+    practiceInstruction: '그림을 골라 보세요. 기록은 남지 않아요.',
+    practiceResult: '고른 그림: {{word}}',
+    practiceDone: '설정으로 돌아가기',
+  },
+  speech: {
+    title: '목소리',
+    speechRate: '말하는 속도',
+    register: '의사소통판 말투',
+    options: {
+      slow: '천천히',
+      normal: '보통',
+      fast: '빠르게',
+      polite: '존댓말',
+      casual: '반말',
+    },
+    samples: { polite: '물 주세요.', casual: '물 줘.' },
+  },
+};
