@@ -31,7 +31,8 @@ function startProcess(command, args, { env, stdio = 'inherit' } = {}) {
 
 async function stopProcess(child) {
   if (hasExited(child)) return;
-  child.kill('SIGINT');
+  // Ctrl-C reaches the child too, and Uvicorn treats a second SIGINT as a forced exit.
+  child.kill('SIGTERM');
   await once(child, 'exit');
 }
 
