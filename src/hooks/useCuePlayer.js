@@ -41,13 +41,26 @@ function createCuePlayer({ speech, sound }) {
     return result;
   }
 
+  /** A sound that reaches `maxDurationMs` is cut off, and counts as finished. */
+  async function playSoundCue(playback, { sound: soundId, maxDurationMs }) {
+    let isCutOff = false;
+    const cutOffSound = () => {
+      isCutOff = true;
+      sound.stop();
+    };
+    const timeoutId = maxDurationMs && setTimeout(cutOffSound, maxDurationMs);
+    playback.stopCue = sound.stop;
+    const result = await sound.play(SOUNDS[soundId]);
+    clearTimeout(timeoutId);
+    return isCutOff ? 'finished' : result;
+  }
+
   function playCue(playback, cue) {
     if (cue.speech) {
       return speakCue(playback, cue);
     }
     if (cue.sound) {
-      playback.stopCue = sound.stop;
-      return sound.play(SOUNDS[cue.sound]);
+      return playSoundCue(playback, cue);
     }
     return waitForDelay(playback, cue.pauseMs);
   }

@@ -96,6 +96,22 @@ it('still plays sounds without a voice, and reports missing audio', async () => 
   ]);
 });
 
+it('cuts a sound off at maxDurationMs and goes on', async () => {
+  const { playCues, device } = await renderCuePlayer();
+  device.sound.isAutoFinishing = false;
+
+  const playback = playCues([
+    { sound: 'rain', maxDurationMs: 5000 },
+    { speech: '무슨 소리일까요?' },
+  ]);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect([await playback, device.speech.spokenTexts]).toEqual([
+    'finished',
+    ['무슨 소리일까요?'],
+  ]);
+});
+
 it('stops a background sound with its utterance', async () => {
   const { playCues, services } = await renderCuePlayer();
 

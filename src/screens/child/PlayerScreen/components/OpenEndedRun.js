@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeepAwake } from '../../../../hooks/useKeepAwake';
 import OpenEndedStage from '../openEnded';
@@ -18,9 +18,6 @@ export default function OpenEndedRun({ context, isPaused, onLeave }) {
     [recorder],
   );
   useKeepAwake('player', !isPaused);
-
-  // Android's Back button also leaves.
-  useEffect(() => recorder.finishIfComplete, [recorder]);
 
   const line =
     supportMode === 'guide'

@@ -36,5 +36,9 @@ export function useRunContext({ activityId, assignmentId }) {
     );
   }, [dispatch, clock, createId, activity, assignmentId]);
 
+  // Android's Back button also leaves a complete run, which still earns its stamp.
+  const recorder = result.context?.recorder;
+  useEffect(() => recorder?.finishIfComplete, [recorder]);
+
   return { activity, ...result };
 }
