@@ -31,7 +31,7 @@ const ARRANGEMENTS = {
   },
   behind: {
     prop: { x: 60, y: 55, size: 78 },
-    subject: { x: 25, y: 53 },
+    subject: { x: 28, y: 53 },
     isOccluded: true,
   },
 };

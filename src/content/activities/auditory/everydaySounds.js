@@ -46,7 +46,7 @@ export const SOURCES = [
   { setting: 'travel', lexemeId: 'ship', soundId: 'ship', word: '부우웅' },
   { setting: 'music', lexemeId: 'piano', soundId: 'piano', word: '딩동댕' },
   { setting: 'music', lexemeId: 'guitar', soundId: 'guitar', word: '디리링' },
-  { setting: 'music', lexemeId: 'trumpet', soundId: 'trumpet', word: '빰빠밤' },
+  { setting: 'music', lexemeId: 'violin', soundId: 'violin', word: '지잉지잉' },
   { setting: 'music', lexemeId: 'drum', soundId: 'drum', word: '둥둥' },
   { setting: 'music', lexemeId: 'maracas', soundId: 'maracas', word: '착착착' },
 ];

@@ -5,7 +5,12 @@ import {
   createPictureVisual,
   createStripVisual,
 } from '../../visuals';
-import { parseLexemes, pickUnrelated, shuffleConcepts } from '../concepts';
+import {
+  parseLexemes,
+  pickFromSameGroup,
+  pickUnrelated,
+  shuffleConcepts,
+} from '../concepts';
 import { defineMatchActivity } from '../kinds';
 import { createNounChoices, pickFromOtherSettings } from '../options';
 
@@ -35,7 +40,7 @@ const FOOD = defineGroup(
 );
 const ANIMALS = defineGroup(
   '동물',
-  'dog cat elephant giraffe monkey lion rabbit panda horse squirrel',
+  'dog cat elephant giraffe monkey lion rabbit panda squirrel',
 );
 const CLOTHES = defineGroup('입는 것', 't_shirt pants coat dress shorts');
 const VEHICLES = defineGroup(
@@ -46,6 +51,7 @@ const OBJECTS = defineGroup(
   '물건',
   'chair book pencil scissors hammer clock guitar key light_bulb',
 );
+const BROAD_GROUPS = [FOOD, ANIMALS, CLOTHES, VEHICLES, OBJECTS];
 const NEAR_GROUPS = [
   [
     defineGroup('과일', 'apple banana grapes tangerine peach pineapple cherry'),
@@ -80,8 +86,16 @@ function createExampleStrip(pictureIds) {
   ]);
 }
 
-/** `listOutsiders(group)` returns the groups whose members are clearly not in `group`. */
-function createGroupLevel(description, groups, listOutsiders) {
+/** Takes from each of `groups` in turn, so that the answer is not the odd one out among the choices. */
+function pickOutsiders(groups, member, context) {
+  const memberLists = groups.map(group =>
+    shuffleConcepts(group.members, member, context),
+  );
+  return [0, 1].flatMap(index => memberLists.map(members => members[index]));
+}
+
+/** `families` lists sets of mutually exclusive groups. Distractors come from the answer's set. */
+function createGroupLevel(description, groups, families) {
   return {
     description,
     listTargets: () =>
@@ -97,8 +111,10 @@ function createGroupLevel(description, groups, listOutsiders) {
         sample: createExampleStrip(examples.map(example => example.pictureId)),
         ...createNounChoices(
           member,
-          context.random.shuffle(
-            listOutsiders(group).flatMap(other => other.members),
+          pickOutsiders(
+            pickFromSameGroup(families, group, context.random),
+            member,
+            context,
           ),
         ),
         answerText: `${member.lemma}도 ${attachCopula(group.name)}`,
@@ -153,13 +169,15 @@ export default defineMatchActivity({
       listTargets: () => Object.entries(OTHER_EXAMPLES),
       createQuestion: createExampleQuestion,
     },
-    createGroupLevel('먹는 것과 동물을 모아요.', [FOOD, ANIMALS], group =>
-      [FOOD, ANIMALS, OBJECTS].filter(other => other !== group),
+    createGroupLevel(
+      '먹는 것과 동물을 모아요.',
+      [FOOD, ANIMALS],
+      [BROAD_GROUPS],
     ),
     createGroupLevel(
       '입는 것과 타는 것을 모아요.',
       [CLOTHES, VEHICLES],
-      group => [CLOTHES, VEHICLES, OBJECTS].filter(other => other !== group),
+      [BROAD_GROUPS],
     ),
     {
       description: '함께 쓰는 물건끼리 짝지어요.',
@@ -170,10 +188,7 @@ export default defineMatchActivity({
     createGroupLevel(
       '과일과 채소, 새와 곤충처럼 가까운 무리를 가려요.',
       NEAR_GROUPS.flat(),
-      group =>
-        NEAR_GROUPS.find(siblings => siblings.includes(group)).filter(
-          other => other !== group,
-        ),
+      NEAR_GROUPS,
     ),
   ],
 });
