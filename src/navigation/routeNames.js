@@ -17,6 +17,9 @@ export const ROUTES = {
   timer: 'Timer',
   tasks: 'Tasks',
   breaks: 'Breaks',
+  nowNext: 'NowNext',
+  taskSteps: 'TaskSteps',
+  sensoryBreak: 'SensoryBreak',
 
   adultGate: 'AdultGate',
   guardianSettings: 'GuardianSettings',
@@ -31,6 +34,8 @@ export const ROUTES = {
   sceneList: 'SceneList',
   boardPrint: 'BoardPrint',
   dayEditor: 'DayEditor',
+  dayTaskEditor: 'DayTaskEditor',
+  dayItemEditor: 'DayItemEditor',
   guardianReport: 'GuardianReport',
 
   teacherHome: 'TeacherHome',

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import account from './account';
+import freePlay from './freePlay';
 import media from './media';
 import preferences from './preferences';
 import records from './records';
