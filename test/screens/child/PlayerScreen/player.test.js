@@ -195,6 +195,42 @@ describe('adult bar', () => {
   });
 });
 
+describe('open-ended run', () => {
+  async function playItems(itemCount) {
+    const player = await openPlayer({ activityId: 'sensory-cause-effect' });
+    for (let count = 0; count < itemCount; count += 1) {
+      await selectTarget(
+        screen.getAllByTestId('choice')[0].props['aria-label'],
+      );
+      await advanceTime(3000);
+    }
+    return player;
+  }
+
+  it('goes on past the fifth item and writes no trials', async () => {
+    const { listHistory } = await playItems(6);
+
+    expect(await listHistory('activityRuns')).toMatchObject([
+      { completedItemCount: 6, endedAt: null },
+    ]);
+    expect(await listHistory('trials')).toEqual([]);
+  });
+
+  it.each([
+    [4, false],
+    [5, true],
+  ])(
+    'on leaving after %i items, shows the stamp: %s',
+    async (itemCount, expected) => {
+      await playItems(itemCount);
+
+      await selectTarget('처음으로');
+
+      expect(screen.queryByTestId('celebration-stamp') !== null).toBe(expected);
+    },
+  );
+});
+
 it('hides the labels of face-down recall choices', async () => {
   await openPlayer({ activityId: 'visual-recall' });
 
