@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from app.config import Settings
@@ -16,6 +16,8 @@ ALGORITHM = "HS256"
 AUDIENCE = "device"
 TOKEN_LIFETIME = timedelta(days=180)
 RENEWAL_AGE = timedelta(days=30)
+
+SELECT_DEVICE_PROFILE = select(Profile).join(Device).where(Device.id == bindparam("device_id"))
 
 
 @dataclass(frozen=True)
@@ -59,7 +61,7 @@ def authenticate_token(
         raise UnauthorizedError from None
     device_id = UUID(claims["sub"])
     with session_factory.begin() as session:
-        profile = session.scalar(select(Profile).join(Device).where(Device.id == device_id))
+        profile = session.scalar(SELECT_DEVICE_PROFILE, {"device_id": device_id})
     if profile is None:
         raise UnauthorizedError
     return Principal(profile, device_id, datetime.fromtimestamp(claims["exp"], UTC))

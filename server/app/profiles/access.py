@@ -3,24 +3,25 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from app.errors import ForbiddenError
 from app.models import Profile, TeacherStudentLink
 
+SELECT_STUDENTS_BY_ROLE = {
+    "student": select(Profile).where(Profile.id == bindparam("actor_id")),
+    "teacher": (
+        select(Profile)
+        .join(TeacherStudentLink, TeacherStudentLink.student_id == Profile.id)
+        .where(TeacherStudentLink.teacher_id == bindparam("actor_id"))
+        .order_by(Profile.created_at, Profile.id)
+    ),
+}
+
 
 def list_allowed_students(session: Session, actor: Profile) -> Sequence[Profile]:
-    statement = select(Profile)
-    if actor.role == "student":
-        statement = statement.where(Profile.id == actor.id)
-    else:
-        statement = (
-            statement.join(TeacherStudentLink, TeacherStudentLink.student_id == Profile.id)
-            .where(TeacherStudentLink.teacher_id == actor.id)
-            .order_by(Profile.created_at, Profile.id)
-        )
-    return session.scalars(statement).all()
+    return session.scalars(SELECT_STUDENTS_BY_ROLE[actor.role], {"actor_id": actor.id}).all()
 
 
 def require_student_access(session: Session, actor: Profile, student_id: UUID) -> None:

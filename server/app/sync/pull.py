@@ -14,6 +14,7 @@ from app.sync.record_types import RECORD_TYPES, RECORD_TYPES_BY_NAME, RecordType
 from app.sync.records import RecordVersion, Tombstone
 from app.sync.rows import find_rows, is_tombstone
 from app.sync.schemas import PullResponse, RecordBatch, Scope
+from app.sync.writer import READ_CLOCK
 
 PAGE_SIZE = 500
 
@@ -85,9 +86,7 @@ def pull_changes(
 ) -> PullResponse:
     """Return one page of changes after `since`, for `student_id` or for every allowed student."""
     # The clock is read first: every change up to it is committed, and later ones are greater.
-    until = session.scalars(
-        select(models.CenterClock.last_changed_at).filter_by(center_id=actor.center_id)
-    ).one()
+    until = session.scalars(READ_CLOCK, {"id": actor.center_id}).one()
     since = since or MIN_TIMESTAMP
     students = list_allowed_students(session, actor)
     if student_id is not None:

@@ -17,6 +17,7 @@ from sqlalchemy import (
     func,
     literal_column,
     select,
+    true,
 )
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
@@ -56,9 +57,14 @@ def build_json_recordset(model: RecordModel) -> TableValuedAlias:
 @cache
 def build_key_lookup(model: RecordModel) -> Executable:
     keys = build_json_recordset(model)
-    return select(model.__table__).join(
-        keys, (model.student_id == keys.c.student_id) & (model.id == keys.c.id)
+    # LIMIT forces one index probe per key. A plain join can be planned as a scan of the table.
+    match = (
+        select(model.__table__)
+        .where(model.student_id == keys.c.student_id, model.id == keys.c.id)
+        .limit(1)
+        .lateral()
     )
+    return select(match).select_from(keys.join(match, true()))
 
 
 @cache

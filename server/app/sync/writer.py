@@ -3,7 +3,7 @@ from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from app.live_updates.notifications import notify_students_and_teachers
@@ -11,6 +11,10 @@ from app.models import CenterClock
 from app.sync.rows import RecordModel, Row, upsert_rows
 
 CLOCK_STEP = timedelta(microseconds=1)
+
+READ_CLOCK = select(CenterClock.last_changed_at).filter_by(center_id=bindparam("id"))
+LOCK_CLOCK = READ_CLOCK.with_for_update()
+UPDATE_CLOCK = update(CenterClock).filter_by(center_id=bindparam("id"))
 
 
 class CenterWriter:
@@ -41,13 +45,9 @@ def lock_center(session: Session, center_id: UUID) -> Iterator[CenterWriter]:
 
     Transactions then commit in `server_changed_at` order, so a cursor never skips a row.
     """
-    lock = select(CenterClock.last_changed_at).filter_by(center_id=center_id).with_for_update()
-    writer = CenterWriter(session, session.scalars(lock).one())
+    writer = CenterWriter(session, session.scalars(LOCK_CLOCK, {"id": center_id}).one())
     yield writer
     if writer.changed_student_ids:
-        session.connection().execute(
-            update(CenterClock)
-            .filter_by(center_id=center_id)
-            .values(last_changed_at=writer.last_changed_at)
-        )
+        parameters = {"id": center_id, "last_changed_at": writer.last_changed_at}
+        session.connection().execute(UPDATE_CLOCK, parameters)
         notify_students_and_teachers(session, writer.changed_student_ids)
