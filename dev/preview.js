@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './ghostClicks';
 import './standIns/previewLog';
 import { registerRootComponent } from 'expo';
 import App from '../App';

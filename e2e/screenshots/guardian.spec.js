@@ -20,6 +20,7 @@ test('guardian area', async ({ device, center, captureScreen }) => {
     ['저장과 전송', 'sync-status'],
     ['한국어 음성', 'voice-help'],
     ['앱 안에 머물게 하기', 'app-lock-help'],
+    ['그림·소리 출처', 'credits'],
     ['개인정보와 안내', 'privacy'],
   ]) {
     await device.getButton(label).tap();

@@ -1,17 +1,19 @@
 import { expect, test } from '../support';
 
 const CHILD_SCREEN = { isChildScreen: true };
+/** Before sign-in no child's settings apply. */
+const NO_PROFILE = { isHighContrast: false };
 const STAMPED = { status: 'done', stampedAt: new Date().toISOString() };
 
 test('sign-in', async ({ device, captureScreen }) => {
   await device.enterDigits('00000');
-  await captureScreen(device, 'sign-in');
+  await captureScreen(device, 'sign-in', NO_PROFILE);
 
   await device.enterDigits('000');
   await device.setOffline(true);
   await device.getButton('시작하기').tap();
   await expect(device.page.getByRole('alert')).toBeVisible();
-  await captureScreen(device, 'sign-in-offline');
+  await captureScreen(device, 'sign-in-offline', NO_PROFILE);
 });
 
 test('today with a plan', async ({ device, center, api, captureScreen }) => {

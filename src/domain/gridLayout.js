@@ -6,8 +6,8 @@ const getCellLength = (length, cellCount, gap) =>
 
 /**
  * Lays out `itemCount` cells on fixed pages of `width` by `height`. Items that
- * fit one page get the column count with the largest cells. Otherwise
- * `pagerHeight` is kept free for the page buttons.
+ * fit one page get the column count with the largest cells and fewest gaps.
+ * Otherwise `pagerHeight` is kept free for the page buttons.
  */
 export function getGridLayout({
   itemCount,
@@ -48,16 +48,14 @@ export function getGridLayout({
     return createLayout(columnLimit, rowCount, gridHeight);
   }
 
-  const getCellScale = ({ cellWidth, cellHeight }) =>
-    Math.min(cellWidth / minCellWidth, cellHeight / minCellHeight);
+  const getScore = ({ cellWidth, cellHeight, pageSize }) =>
+    Math.min(cellWidth / minCellWidth, cellHeight / minCellHeight) *
+    (itemCount / pageSize) ** 2;
   let best = null;
   for (let columnCount = columnLimit; columnCount >= 1; columnCount -= 1) {
     const rowCount = Math.max(1, Math.ceil(itemCount / columnCount));
     const layout = createLayout(columnCount, rowCount, height);
-    if (
-      rowCount <= rowLimit &&
-      (!best || getCellScale(layout) > getCellScale(best))
-    ) {
+    if (rowCount <= rowLimit && (!best || getScore(layout) > getScore(best))) {
       best = layout;
     }
   }

@@ -43,6 +43,7 @@ it.each([
   ['저장과 전송', '아직 보내지 않은 기록'],
   ['한국어 음성', '아이폰, 아이패드'],
   ['앱 안에 머물게 하기', '아이폰, 아이패드: 사용법 유도'],
+  ['그림·소리 출처', 'OpenMoji'],
   ['개인정보와 안내', '이름을 묻지 않아요'],
 ])('renders %s from Guardian Settings', async (label, expectedText) => {
   await renderStudentApp();

@@ -22,6 +22,7 @@ export default function ActivityGrid({ entries }) {
       maxCellWidth={isLargeText ? 560 : 340}
       maxCellHeight={isLargeText ? 180 : 300}
       maxHeightRatio={1.36}
+      isCentered
       style={styles.grid}
       renderItem={({ id: _id, assignmentId, ...cardProps }, size) => (
         <ActivityCard

@@ -16,6 +16,7 @@ export default function PagedGrid({
   renderItem,
   focusIndex = 0,
   gap = 12,
+  isCentered = false,
   style,
   ...cellLimits
 }) {
@@ -38,7 +39,9 @@ export default function PagedGrid({
     const cellSize = { width: cellWidth, height: cellHeight };
     const gridWidth = columnCount * (cellWidth + gap) - gap;
     return (
-      <View style={styles.page}>
+      <View
+        style={[styles.page, isCentered && pageCount === 1 && styles.centered]}
+      >
         {/* One extra dp keeps rounding from wrapping the last column. */}
         <View style={[styles.cells, { gap, width: gridWidth + 1 }]}>
           {items
@@ -73,5 +76,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  centered: { justifyContent: 'center' },
   cells: { flexDirection: 'row', flexWrap: 'wrap' },
 });

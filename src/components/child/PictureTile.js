@@ -58,7 +58,10 @@ export default function PictureTile({
       />
       <Text
         variant={isTyped ? 'heading' : 'childLabel'}
-        size={Math.min(Math.max(Math.min(width, height) * 0.145, 15), 28)}
+        size={Math.min(
+          Math.max(Math.min(width, height) * (isRow ? 0.2 : 0.145), 15),
+          28,
+        )}
         align={isRow ? 'left' : 'center'}
         style={styles.label}
         {...labelBox}

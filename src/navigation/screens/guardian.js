@@ -11,6 +11,8 @@ export default {
     require('../../screens/guardian/VoiceHelpScreen').default,
   [ROUTES.appLockHelp]: () =>
     require('../../screens/guardian/AppLockHelpScreen').default,
+  [ROUTES.credits]: () =>
+    require('../../screens/guardian/CreditsScreen').default,
   [ROUTES.privacy]: () =>
     require('../../screens/guardian/PrivacyScreen').default,
 };

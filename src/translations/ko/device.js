@@ -142,7 +142,7 @@ export default {
     content:
       '활동, 지도안, 낱말과 일부 그림은 인공지능 모델이 만들었고 전문가의 검토를 받지 않았어요.',
   },
-  credits: { title: '그림·소리 출처' },
+  credits: { title: '그림·소리 출처', notices: '라이선스' },
   signOut: {
     action: '로그아웃',
     title: '로그아웃할까요?',

@@ -22,7 +22,8 @@ export default function AreasScreen() {
       <AreaGrid
         minCellWidth={isLargeText ? 280 : 140}
         minCellHeight={isLargeText ? 88 : 104}
-        maxHeightRatio={isLargeText ? 0.5 : 1.1}
+        maxHeightRatio={isLargeText ? 0.5 : 1.2}
+        isCentered
         maxColumnCount={4}
         style={styles.grid}
       />

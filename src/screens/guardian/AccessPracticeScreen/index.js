@@ -65,7 +65,7 @@ export default function AccessPracticeScreen({ navigation, route }) {
           items={SAMPLES}
           renderItem={renderSample}
           minCellWidth={110}
-          minCellHeight={90}
+          minCellHeight={110}
           maxHeightRatio={1.25}
         />
         <Text

@@ -1,0 +1,88 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createFakeServer } from '../fakes/server';
+import {
+  answerGate,
+  findText,
+  openAdultArea,
+  pressControl,
+  renderApp,
+  selectTarget,
+} from '../support/renderApp';
+
+const queryGate = () => screen.queryByText('어른 확인');
+
+function renderStudentApp(deviceOverrides) {
+  const server = createFakeServer();
+  return renderApp({ server, account: server.addStudent(), deviceOverrides });
+}
+
+async function moveToBackground() {
+  const listeners = AppState.addEventListener.mock.calls.filter(
+    ([eventName]) => eventName === 'change',
+  );
+  await act(async () =>
+    listeners.forEach(([, listener]) => listener('background')),
+  );
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+it('does not speak its problem', async () => {
+  const { device } = await renderStudentApp();
+  await selectTarget('어른');
+  expect(device.speech.spokenTexts).toEqual([]);
+});
+
+it('keeps its cooldown when it is opened again', async () => {
+  await renderStudentApp();
+  await selectTarget('어른');
+  await answerGate(1);
+  await answerGate(1);
+  await answerGate(1);
+  await pressControl('아이 화면으로');
+  await selectTarget('어른');
+  expect(await findText(/초 뒤에 다시 해 주세요/)).toBeOnTheScreen();
+});
+
+it('locks again on return to a child screen', async () => {
+  await renderStudentApp();
+  await openAdultArea();
+  await pressControl('뒤로');
+  await selectTarget('어른');
+  expect(queryGate()).toBeOnTheScreen();
+});
+
+it('locks again on backgrounding', async () => {
+  await renderStudentApp();
+  await openAdultArea();
+  await moveToBackground();
+  expect(queryGate()).toBeOnTheScreen();
+});
+
+it('returns to the covered screen after a correct answer', async () => {
+  await renderStudentApp();
+  await openAdultArea();
+  await pressControl('개인정보와 안내');
+  await moveToBackground();
+  await answerGate();
+  expect(await findText('이름을 묻지 않아요')).toBeOnTheScreen();
+});
+
+it('leaves for Today, not for the covered screen, without an answer', async () => {
+  await renderStudentApp();
+  await openAdultArea();
+  await moveToBackground();
+  await pressControl('뒤로');
+  expect(await findText('자유 놀이 날')).toBeOnTheScreen();
+});
+
+it('stays open while the photo picker is in front', async () => {
+  const { services } = await renderStudentApp({
+    photoPicker: { pickPhoto: () => new Promise(() => {}) },
+  });
+  await openAdultArea();
+  services.photoPicker.pickPhoto({ source: 'library' });
+  await moveToBackground();
+  expect(queryGate()).toBeNull();
+});
