@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { createFakePhotoPicker } from '../fakes/photoPicker';
 import { createFakeServer } from '../fakes/server';
 import {
   answerGate,
@@ -79,7 +80,10 @@ it('leaves for Today, not for the covered screen, without an answer', async () =
 
 it('stays open while the photo picker is in front', async () => {
   const { services } = await renderStudentApp({
-    photoPicker: { pickPhoto: () => new Promise(() => {}) },
+    photoPicker: {
+      ...createFakePhotoPicker(),
+      pickPhoto: () => new Promise(() => {}),
+    },
   });
   await openAdultArea();
   services.photoPicker.pickPhoto({ source: 'library' });
