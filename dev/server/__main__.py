@@ -16,7 +16,7 @@ from dev.server import databases
 from dev.server.application import create_dev_app
 from dev.server.records import get_local_date
 from dev.server.seed import seed_database
-from dev.server.settings import create_dev_settings
+from dev.server.settings import DEFAULT_PREVIEW_URL, create_dev_settings
 
 MEDIA_ROOT = Path(__file__).parent.parent / ".data" / "media"
 
@@ -24,6 +24,7 @@ MEDIA_ROOT = Path(__file__).parent.parent / ".data" / "media"
 def run_dev_server(
     host: str = "127.0.0.1",
     port: int = 8000,
+    preview_url: Annotated[str, typer.Option(envvar="PREVIEW_URL")] = DEFAULT_PREVIEW_URL,
     seed: Annotated[bool, typer.Option(help="Create the center of accounts.json.")] = True,
     drop_database: Annotated[
         bool, typer.Option(help="Delete the database and its media on exit.")
@@ -37,11 +38,11 @@ def run_dev_server(
     except psycopg.OperationalError:
         sys.exit(f"Cannot connect to PostgreSQL at {url}. Start it, or set DATABASE_URL.")
 
-    settings = create_dev_settings(database_url, MEDIA_ROOT / url.database)
+    settings = create_dev_settings(database_url, MEDIA_ROOT / url.database, preview_url)
     # Uvicorn re-raises SIGTERM after its shutdown; the default action would skip the cleanup.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     try:
-        app = create_dev_app(settings)
+        app = create_dev_app(settings, f"http://localhost:{port}")
         if seed:
             seed_database(app.state.session_factory, settings, get_local_date())
         uvicorn.run(app, host=host, port=port, **UVICORN_OPTIONS)

@@ -2,15 +2,17 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from app.config import Settings
+from app.database import create_database_engine, create_session_factory
 from app.main import create_app
-from dev.server import fixtures
+from dev.server import center_accounts, fixtures, jobs
 
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
-def create_dev_app(settings: Settings) -> FastAPI:
-    """The production application, plus CORS for the preview and the fixture route."""
-    app = create_app(settings)
+def create_dev_app(settings: Settings, public_url: str = "http://localhost:8000") -> FastAPI:
+    """The production application with inline jobs, CORS for the preview and the fixture routes."""
+    job_session_factory = create_session_factory(create_database_engine(settings))
+    app = create_app(settings, jobs.InlineJobQueue(settings, job_session_factory, public_url))
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,
@@ -18,5 +20,6 @@ def create_dev_app(settings: Settings) -> FastAPI:
         allow_headers=["*"],
         expose_headers=["Retry-After"],
     )
-    app.include_router(fixtures.router)
+    for module in (fixtures, center_accounts, jobs):
+        app.include_router(module.router)
     return app

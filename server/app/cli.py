@@ -7,13 +7,17 @@ import uvicorn
 from pydantic import ValidationError
 
 from app.api import render_openapi_document
+from app.centers.commands import commands as center_commands
 from app.config import DatabaseSettings, Settings
 from app.database import migrate_database
+from app.jobs.commands import commands as job_commands
 from app.serving import UVICORN_OPTIONS
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
+cli.add_typer(center_commands)
+cli.add_typer(job_commands)
 
 
 @cli.command("serve")

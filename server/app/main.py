@@ -7,16 +7,18 @@ from fastapi import FastAPI
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from app import api
+from app.centers.site import mount_center_site
 from app.config import Settings
 from app.database import create_database_engine, create_session_factory
 from app.errors import register_error_handlers
+from app.jobs.queue import CeleryJobQueue, JobQueue
 from app.live_updates.listener import ChangeListener
 
 # Routes that accept more set their own limit.
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 
 
-def create_app(settings: Settings | None = None) -> FastAPI:
+def create_app(settings: Settings | None = None, job_queue: JobQueue | None = None) -> FastAPI:
     """Build the application. Without `settings`, they are read from the environment."""
     settings = settings or Settings()
     engine = create_database_engine(settings)
@@ -38,10 +40,12 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     )
     app.state.settings = settings
     app.state.session_factory = create_session_factory(engine)
+    app.state.job_queue = job_queue or CeleryJobQueue(settings)
     app.state.change_listener = change_listener
-    # A decoded image takes up to 100 MB, so a process decodes one upload at a time.
+    # Decoding a 25-megapixel image takes up to 300 MB, so a process decodes one upload at a time.
     app.state.decode_limiter = anyio.CapacityLimiter(1)
     app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=settings.trusted_proxies)
     register_error_handlers(app)
     app.include_router(api.router)
+    mount_center_site(app, DEFAULT_MAX_BODY_BYTES)
     return app

@@ -9,6 +9,7 @@ from app.models.accounts import (
     TeacherStudentLink,
 )
 from app.models.base import Base
+from app.models.center_access import AccessGrant, Invitation, PasswordReset, WebSession
 from app.models.media import MediaFile
 from app.models.records import (
     Activity,
@@ -28,6 +29,7 @@ from app.models.records import (
 )
 
 __all__ = [
+    "AccessGrant",
     "Activity",
     "ActivityProgress",
     "ActivityRun",
@@ -41,7 +43,9 @@ __all__ = [
     "ConsentEvent",
     "Device",
     "FailedAttempt",
+    "Invitation",
     "MediaFile",
+    "PasswordReset",
     "Profile",
     "Role",
     "Scene",
@@ -52,4 +56,5 @@ __all__ = [
     "TeacherStudentLink",
     "TeachingSession",
     "Trial",
+    "WebSession",
 ]
