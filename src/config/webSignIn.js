@@ -1,6 +1,9 @@
-/** Returns the address of the center's sign-in page, which ends at `redirectUrl`. */
+/** Returns the address of the center's sign-in page, which ends at `redirectUrl` if one is given. */
 export function getWebSignInUrl({ serverUrl, redirectUrl }) {
-  return `${serverUrl}/center/sign-in?redirect_uri=${encodeURIComponent(redirectUrl)}`;
+  const query = redirectUrl
+    ? `?redirect_uri=${encodeURIComponent(redirectUrl)}`
+    : '';
+  return `${serverUrl}/center/sign-in${query}`;
 }
 
 /** Returns the token in `url`, or null if `url` is not the final redirect. */

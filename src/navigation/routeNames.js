@@ -39,6 +39,7 @@ export const ROUTES = {
   guardianReport: 'GuardianReport',
 
   teacherHome: 'TeacherHome',
+  centerPages: 'CenterPages',
   analysis: 'Analysis',
   worksheets: 'Worksheets',
   guides: 'Guides',

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import { createInstance } from 'i18next';
+import center from './ko/center';
 import common from './ko/common';
 import device from './ko/device';
 import gate from './ko/gate';
@@ -11,6 +12,7 @@ import signIn from './ko/signIn';
 import today from './ko/today';
 
 const translation = {
+  center,
   common,
   device,
   gate,

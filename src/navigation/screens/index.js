@@ -1,4 +1,5 @@
 import auth from './auth';
+import center from './center';
 import guardian from './guardian';
 import home from './home';
 import player from './player';
@@ -15,5 +16,6 @@ export const ENTRY_SCREENS = {
 
 /** Screens behind the adult gate. */
 export const ADULT_SCREENS = {
+  ...center,
   ...guardian,
 };

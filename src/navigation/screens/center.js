@@ -1,0 +1,6 @@
+import { ROUTES } from '../routeNames';
+
+export default {
+  [ROUTES.centerPages]: () =>
+    require('../../screens/teacher/CenterPagesScreen').default,
+};
