@@ -10,8 +10,8 @@ export function generateDataKey(crypto) {
 }
 
 /**
- * A payload is the IV, the ciphertext and the tag. `label` is the associated
- * data, so a payload decrypts only in the row that it was written for.
+ * A payload is the IV, the ciphertext and the tag, in base64. `label` is the
+ * associated data, so a payload decrypts only in the row that it was written for.
  */
 export function createCipher(crypto, dataKey) {
   const { Buffer } = crypto;
@@ -24,14 +24,16 @@ export function createCipher(crypto, dataKey) {
     const cipher = crypto.createCipheriv(ALGORITHM, encryptionKey, iv);
     cipher.setAAD(Buffer.from(label));
     const ciphertext = [cipher.update(plaintext), cipher.final()];
-    return Buffer.concat([iv, ...ciphertext, cipher.getAuthTag()]);
+    return Buffer.concat([iv, ...ciphertext, cipher.getAuthTag()]).toString(
+      'base64',
+    );
   }
 
   /** Returns undefined if the payload is corrupt. */
   function decryptBytes(payload, label) {
     try {
-      const copyRange = (start, end) =>
-        Buffer.from(payload.subarray(start, end));
+      const bytes = Buffer.from(payload, 'base64');
+      const copyRange = (start, end) => Buffer.from(bytes.subarray(start, end));
       const iv = copyRange(0, IV_LENGTH);
       const decipher = crypto.createDecipheriv(ALGORITHM, encryptionKey, iv);
       decipher.setAAD(Buffer.from(label));
@@ -48,7 +50,7 @@ export function createCipher(crypto, dataKey) {
     decryptBytes,
 
     encryptJson: (value, label) =>
-      new Uint8Array(encryptBytes(Buffer.from(JSON.stringify(value)), label)),
+      encryptBytes(Buffer.from(JSON.stringify(value)), label),
 
     decryptJson(payload, label) {
       const plaintext = decryptBytes(payload, label);

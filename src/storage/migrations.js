@@ -1,4 +1,7 @@
-/** Append only. A database's `user_version` counts the migrations applied to it. */
+/**
+ * Append only. A database's `user_version` counts the migrations applied to it.
+ * Payloads are TEXT: expo-sqlite's web build corrupts BLOBs in multi-row results.
+ */
 const MIGRATIONS = [
   `CREATE TABLE records (
      record_key TEXT PRIMARY KEY,
@@ -9,7 +12,7 @@ const MIGRATIONS = [
      activity_key TEXT,
      session_key TEXT,
      has_media INTEGER NOT NULL,
-     payload BLOB NOT NULL
+     payload TEXT NOT NULL
    );
    CREATE INDEX records_by_time
      ON records (profile_id, type, student_id, sort_time);
@@ -42,11 +45,11 @@ const MIGRATIONS = [
    CREATE TABLE entries (
      profile_id TEXT NOT NULL,
      name TEXT NOT NULL,
-     payload BLOB NOT NULL,
+     payload TEXT NOT NULL,
      PRIMARY KEY (profile_id, name)
    );
 
-   CREATE TABLE log (id INTEGER PRIMARY KEY, payload BLOB NOT NULL);`,
+   CREATE TABLE log (id INTEGER PRIMARY KEY, payload TEXT NOT NULL);`,
 ];
 
 export async function getSchemaVersion(connection) {

@@ -167,7 +167,7 @@ describe('device faults', () => {
     const trialId = await saveTrial();
     await app.sync();
     app.device.database.queryRows(
-      `UPDATE records SET payload = zeroblob(64) WHERE type = 'trials'`,
+      `UPDATE records SET payload = 'corrupt' WHERE type = 'trials'`,
     );
     const idsWhileCorrupt = await listLocalTrialIds(app);
 

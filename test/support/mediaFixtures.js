@@ -3,7 +3,9 @@ import { getMediaId } from '../../src/domain/mediaRefs';
 import { saveRecords } from '../../src/state/records';
 import { createSceneChange, createTileChange } from './recordFactories';
 
-export const PICKED_FILE_URI = 'file:///picker/photo';
+const PICKED_FILE_URI = 'file:///picker/photo';
+
+export const VOICE_CLIP = Buffer.from('\0\0\0\x18ftypM4A moov mp4a mdat');
 
 /** Returns a sharp pipeline for a plain 8 x 4 image. */
 export function createImage(size = { width: 8, height: 4 }) {

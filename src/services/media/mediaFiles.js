@@ -13,15 +13,13 @@ export function createMediaFiles({ files, crypto, cipher, profile, createId }) {
   const getName = ({ studentId, mediaId }) => `${studentId}.${mediaId}`;
   const getPath = entry => `${directory}/${getName(entry)}`;
   const getLabel = entry => `media:${getName(entry)}`;
-  const readBytes = async path =>
-    Buffer.from(await files.readFile(path), 'base64');
 
   /** Resolves null if the file is missing or corrupt. */
   async function readBase64(entry) {
     if (!(await files.listFiles(directory)).includes(getName(entry))) {
       return null;
     }
-    const payload = await readBytes(getPath(entry));
+    const payload = await files.readFile(getPath(entry));
     return (
       cipher.decryptBytes(payload, getLabel(entry))?.toString('base64') ?? null
     );
@@ -49,15 +47,17 @@ export function createMediaFiles({ files, crypto, cipher, profile, createId }) {
       };
       const size = await files.getFileSize(sourcePath).catch(throwUnsupported);
       if (size > MAX_MEDIA_BYTES) throw new MediaError('tooLarge');
-      const bytes = await readBytes(sourcePath).catch(throwUnsupported);
-      const { mimeType, parts } = sanitizeMedia(bytes);
+      const contents = await files.readFile(sourcePath).catch(throwUnsupported);
+      const { mimeType, parts } = sanitizeMedia(
+        Buffer.from(contents, 'base64'),
+      );
       return { mimeType, bytes: Buffer.concat(parts) };
     },
 
     writeEncrypted: (entry, bytes) =>
       files.writeFile(
         getPath(entry),
-        cipher.encryptBytes(bytes, getLabel(entry)).toString('base64'),
+        cipher.encryptBytes(bytes, getLabel(entry)),
       ),
 
     /** Deletes every file that is not one of `entries`. */
