@@ -27,7 +27,13 @@ def create_database_engine(settings: Settings) -> Engine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": CONNECTION_OPTIONS},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": CONNECTION_OPTIONS,
+            # A prepared statement keeps the plan chosen while its table was small, which then
+            # scans the table for each key until the next ANALYZE.
+            "prepare_threshold": None,
+        },
     )
 
 
