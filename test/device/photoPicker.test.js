@@ -58,7 +58,7 @@ it.each([
   ['unavailable', { errorCode: 'camera_unavailable' }],
   ['invalid', { errorCode: 'others' }],
   ['invalid', { assets: [{ ...ASSET, width: -1, height: -1 }] }],
-  ['tooLarge', { assets: [{ ...ASSET, fileSize: 10_000_001 }] }],
+  ['tooLarge', { assets: [{ ...ASSET, fileSize: 10_485_761 }] }],
 ])('reports %s for the response %j', async (status, response) => {
   expect(await pickFromLibrary(response)).toEqual({ status });
 });
