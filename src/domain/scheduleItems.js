@@ -1,6 +1,6 @@
 /**
  * An item is a `scheduleItems` record, or a built-in one that was never edited, plus
- * `builtInId` (null for an adult's own item) and `isTyped` (its label is an adult's text).
+ * `builtInId` (null for an adult's own item) and `isTyped` (it has an adult's text).
  */
 import { createPictureRef } from './mediaRefs';
 
@@ -48,7 +48,9 @@ export function mergeItems(builtInItems, records) {
         builtIn?.imageRef ??
         createPictureRef(DEFAULT_PICTURE_IDS[record.kind]),
       builtInId: builtIn?.builtInId ?? null,
-      isTyped: record.label !== builtIn?.label,
+      isTyped:
+        record.label !== builtIn?.label ||
+        (record.spokenText ?? null) !== builtIn.spokenText,
     });
   }
   return [...itemsById.values()].sort(compareItems);

@@ -5,6 +5,7 @@ import ToastHost from '../components/adult/Toast';
 import ErrorBoundary from '../components/ErrorBoundary';
 import SelectionLayer from '../components/selection/SelectionLayer';
 import StartupView from '../components/StartupView';
+import TimerAlarm from '../components/TimerAlarm';
 import { useServices } from '../hooks/useServices';
 import { selectAccount, startApp } from '../state/account';
 import { selectSettings } from '../state/settings';
@@ -37,6 +38,7 @@ export default function AppRoot() {
       <ErrorBoundary>
         <AppNavigator isSignedIn={status === 'signedIn'} />
       </ErrorBoundary>
+      <TimerAlarm />
       <ToastHost />
     </SelectionLayer>
   );

@@ -27,6 +27,10 @@ export function selectScheduleItems(state, studentId) {
   return getItems(selectRecords(state, TYPE, studentId));
 }
 
+export function selectScheduleItem(state, itemId, studentId) {
+  return selectScheduleItems(state, studentId).find(({ id }) => id === itemId);
+}
+
 /** One list as the child sees it. The array keeps its identity until an item changes. */
 export function selectVisibleItems(state, kind, { parentId, studentId } = {}) {
   return getVisibleItems(selectScheduleItems(state, studentId), kind, parentId);

@@ -10,7 +10,7 @@ import sync from './sync';
 /** SQLite is the source of truth; the store is its projection. */
 export function createStore(services) {
   const store = configureStore({
-    reducer: { account, media, preferences, records, sync },
+    reducer: { account, freePlay, media, preferences, records, sync },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

@@ -3,6 +3,7 @@ import 'dayjs/locale/ko';
 import { createInstance } from 'i18next';
 import center from './ko/center';
 import common from './ko/common';
+import day from './ko/day';
 import device from './ko/device';
 import gate from './ko/gate';
 import guardian from './ko/guardian';
@@ -14,6 +15,7 @@ import today from './ko/today';
 const translation = {
   center,
   common,
+  day,
   device,
   gate,
   guardian,

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ScreenFrame from '../ScreenFrame';
 import SelectionScope from '../selection/SelectionScope';
 import ChildNavigationBar from './ChildNavigationBar';
+import TimerIndicator from './TimerIndicator';
 import UnspokenCaption from './UnspokenCaption';
 
 /**
@@ -17,6 +18,7 @@ export default function ChildScreen({
   backgroundColor,
   hasDarkHeader,
   hasCaption = true,
+  hasTimerIndicator = true,
   children,
 }) {
   const isFocused = useIsFocused();
@@ -35,6 +37,7 @@ export default function ChildScreen({
             <UnspokenCaption top={hasDarkHeader ? insets.top : 0} />
           )}
         </View>
+        {hasTimerIndicator && <TimerIndicator />}
         {bottomBar || <View style={{ height: insets.bottom }} />}
       </ScreenFrame>
     </SelectionScope>

@@ -7,7 +7,12 @@ import RoundButton from './RoundButton';
 const MAX_DOT_COUNT = 8;
 
 /** Page buttons, which wrap around so that neither is ever a dead control. */
-export default function Pager({ pageIndex, pageCount, onChange }) {
+export default function Pager({
+  pageIndex,
+  pageCount,
+  maxDotCount = MAX_DOT_COUNT,
+  onChange,
+}) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const turnPage = offset =>
@@ -20,7 +25,7 @@ export default function Pager({ pageIndex, pageCount, onChange }) {
         scanGroup="pager"
         onSelect={() => turnPage(-1)}
       />
-      {pageCount > MAX_DOT_COUNT ? (
+      {pageCount > maxDotCount ? (
         <Text
           variant="heading"
           maxScale={1.5}

@@ -1,5 +1,6 @@
 import auth from './auth';
 import center from './center';
+import day from './day';
 import guardian from './guardian';
 import home from './home';
 import player from './player';
@@ -7,6 +8,7 @@ import player from './player';
 export const CHILD_SCREENS = {
   ...home,
   ...player,
+  ...day,
 };
 
 /** Screens for an adult that need no gate. */
