@@ -1,6 +1,7 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { Buffer } from 'buffer';
 
 const TAG_LENGTH = 16;
@@ -33,10 +34,9 @@ function createDecipheriv(algorithm, key, iv) {
       tag = bytes;
     },
     update(ciphertext) {
-      const input = Buffer.concat([ciphertext, tag]);
-      return Buffer.from(gcm(key, iv, associatedData).decrypt(input));
+      return gcm(key, iv, associatedData).decrypt(concatBytes(ciphertext, tag));
     },
-    final: () => Buffer.alloc(0),
+    final() {},
   };
 }
 
@@ -48,13 +48,25 @@ function createHmac(algorithm, key) {
   };
 }
 
+function decodeBase64(text) {
+  const binaryText = atob(text);
+  const bytes = new Uint8Array(binaryText.length);
+  for (let index = 0; index < bytes.length; index += 1) {
+    bytes[index] = binaryText.charCodeAt(index);
+  }
+  return bytes;
+}
+
 /** Node's API for AES-256-GCM and HMAC-SHA-256, with one `update` per message. */
 export function createCryptoStandIn() {
+  const textDecoder = new TextDecoder();
   return {
     Buffer,
     createCipheriv,
     createDecipheriv,
     createHmac,
+    decodeBase64,
+    decodeUtf8: bytes => textDecoder.decode(bytes),
     randomBytes: length =>
       Buffer.from(crypto.getRandomValues(new Uint8Array(length))),
   };

@@ -1,4 +1,8 @@
 import { appendLogEntry } from '../storage/logTable';
+import { createLruCache } from '../storage/lruCache';
+
+/** Twice a 12-week report, which is queried again after every sync. */
+const MAX_DECODED_RECORD_COUNT = 6000;
 
 /**
  * Binds storage, the token and events to one profile. Once it is closed, work
@@ -6,6 +10,7 @@ import { appendLogEntry } from '../storage/logTable';
  */
 export function createSession({ profile, token, storage, secrets, ...shared }) {
   const { clock, events } = shared;
+  const decodedRecords = createLruCache(MAX_DECODED_RECORD_COUNT);
   let currentToken = token;
   let needsSignIn = !token;
   let phase = 'opening';
@@ -24,6 +29,7 @@ export function createSession({ profile, token, storage, secrets, ...shared }) {
       return operation({
         ...context,
         profileId: profile.id,
+        decodedRecords,
         onCorruptRow: row => session.onCorruptRow(row),
       });
     };

@@ -9,6 +9,11 @@ export function generateDataKey(crypto) {
   return crypto.randomBytes(2 * KEY_LENGTH).toString('base64');
 }
 
+/** The IV is new for every write, so it identifies one version of a row. */
+export function getIvText(payload) {
+  return payload.slice(0, (IV_LENGTH * 4) / 3);
+}
+
 /**
  * A payload is the IV, the ciphertext and the tag, in base64. `label` is the
  * associated data, so a payload decrypts only in the row that it was written for.
@@ -32,14 +37,15 @@ export function createCipher(crypto, dataKey) {
   /** Returns undefined if the payload is corrupt. */
   function decryptBytes(payload, label) {
     try {
-      const bytes = Buffer.from(payload, 'base64');
-      const copyRange = (start, end) => Buffer.from(bytes.subarray(start, end));
-      const iv = copyRange(0, IV_LENGTH);
+      const bytes = crypto.decodeBase64(payload);
+      const iv = bytes.subarray(0, IV_LENGTH);
       const decipher = crypto.createDecipheriv(ALGORITHM, encryptionKey, iv);
       decipher.setAAD(Buffer.from(label));
-      decipher.setAuthTag(copyRange(-TAG_LENGTH));
-      const plaintext = decipher.update(copyRange(IV_LENGTH, -TAG_LENGTH));
-      return Buffer.concat([plaintext, decipher.final()]);
+      decipher.setAuthTag(bytes.subarray(-TAG_LENGTH));
+      const plaintext = decipher.update(bytes.subarray(IV_LENGTH, -TAG_LENGTH));
+      // In GCM this outputs nothing, and throws if the tag is wrong.
+      decipher.final();
+      return plaintext;
     } catch {
       return undefined;
     }
@@ -54,7 +60,7 @@ export function createCipher(crypto, dataKey) {
 
     decryptJson(payload, label) {
       const plaintext = decryptBytes(payload, label);
-      return plaintext && JSON.parse(plaintext.toString('utf8'));
+      return plaintext && JSON.parse(crypto.decodeUtf8(plaintext));
     },
 
     /** A keyed hash, so that SQL can match `text` without storing it. */

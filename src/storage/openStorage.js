@@ -8,6 +8,7 @@ const PROFILE_TABLES = ['records', 'queue', 'media', 'entries'];
  * @property {import('expo-sqlite').SQLiteDatabase} connection
  * @property {ReturnType<typeof createCipher>} cipher
  * @property {string} profileId
+ * @property {ReturnType<typeof import('./lruCache').createLruCache>} [decodedRecords]
  * @property {(row: object) => void} [onCorruptRow]
  */
 

@@ -33,7 +33,8 @@ async function queryEntries(context, clauses, parameters) {
   return rows.flatMap(row => {
     const change = decodeRow(context, row);
     if (!change) return [];
-    return [{ ...change, sequence: row.sequence, recordKey: row.record_key }];
+    const { sequence, record_key: recordKey, student_id: studentId } = row;
+    return [{ ...change, sequence, recordKey, studentId }];
   });
 }
 

@@ -1,5 +1,6 @@
 import { listMediaIds } from '../domain/mediaRefs';
 import { CURRENT_TYPES, getRecordIdentity } from '../domain/recordTypes';
+import { getIvText } from './cipher';
 import { createPlaceholders, replaceRows } from './sql';
 
 // Each statement awaits SQLite, so the UI runs between two chunks.
@@ -38,12 +39,18 @@ function encodeRow(context, change) {
 }
 
 /** Returns `{type, record}`, or null after reporting a corrupt row. */
-export function decodeRow({ cipher, onCorruptRow }, row) {
-  const { type, record_key: recordKey, student_id: studentId } = row;
-  const record = cipher.decryptJson(row.payload, `${type}:${recordKey}`);
-  if (record) return { type, record };
-  onCorruptRow({ type, recordKey, studentId });
-  return null;
+export function decodeRow({ cipher, decodedRecords, onCorruptRow }, row) {
+  const { type, record_key: recordKey, student_id: studentId, payload } = row;
+  const version = `${recordKey}:${getIvText(payload)}`;
+  const record =
+    decodedRecords.get(version) ??
+    cipher.decryptJson(payload, `${type}:${recordKey}`);
+  if (!record) {
+    onCorruptRow({ type, recordKey, studentId });
+    return null;
+  }
+  decodedRecords.set(version, record);
+  return { type, record };
 }
 
 async function queryChanges(context, clauses, parameters) {

@@ -4,6 +4,8 @@ import { createCipher, generateDataKey } from '../../src/storage/cipher';
 
 jest.mock('react-native-quick-crypto', () => ({
   ...jest.requireActual('../fakes/crypto').createFakeCrypto(),
+  ab2str: (arrayBuffer, encoding, start, end) =>
+    Buffer.from(arrayBuffer).toString(encoding, start, end),
   install: jest.fn(),
 }));
 

@@ -7,5 +7,13 @@ import {
 } from 'node:crypto';
 
 export function createFakeCrypto() {
-  return { Buffer, createCipheriv, createDecipheriv, createHmac, randomBytes };
+  return {
+    Buffer,
+    createCipheriv,
+    createDecipheriv,
+    createHmac,
+    randomBytes,
+    decodeBase64: text => Buffer.from(text, 'base64'),
+    decodeUtf8: bytes => bytes.toString('utf8'),
+  };
 }

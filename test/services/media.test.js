@@ -153,8 +153,8 @@ describe('withdrawal', () => {
       server.addTeacher([student]),
     );
     const deletePrintFiles = jest.spyOn(
-      teacherApp.services.print,
-      'deleteFiles',
+      teacherApp.device.printer,
+      'deleteDocuments',
     );
 
     await app.dispatch(setConsent(student.id, false));

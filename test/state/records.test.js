@@ -173,6 +173,26 @@ describe('history', () => {
     expect(await listItemIndexes(query)).toEqual(expected);
   });
 
+  it('decrypts nothing when a query is repeated', async () => {
+    app.device.network.setConnected(false);
+    await listItemIndexes();
+    const createDecipheriv = jest.spyOn(app.device.crypto, 'createDecipheriv');
+
+    await listItemIndexes();
+
+    expect(createDecipheriv).not.toHaveBeenCalled();
+  });
+
+  it('lists the new version of a trial that was listed before', async () => {
+    await listItemIndexes();
+
+    app.dispatch(
+      saveRecords([createTrialChange(student.id, { id: 't2', itemIndex: 4 })]),
+    );
+
+    expect(await listItemIndexes()).toEqual([4, 1, 0]);
+  });
+
   it('omits a voided trial', async () => {
     app.dispatch(
       deleteRecords([{ type: 'trials', studentId: student.id, id: 't1' }]),

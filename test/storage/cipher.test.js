@@ -1,5 +1,9 @@
 import { createCryptoStandIn } from '../../dev/standIns/crypto';
-import { createCipher, generateDataKey } from '../../src/storage/cipher';
+import {
+  createCipher,
+  generateDataKey,
+  getIvText,
+} from '../../src/storage/cipher';
 import { createFakeCrypto } from '../fakes/crypto';
 
 const crypto = createFakeCrypto();
@@ -9,7 +13,7 @@ const VALUE = { text: '물 주세요' };
 
 describe('cipher', () => {
   it('uses a new IV for every write', () => {
-    const readIv = () => cipher.encryptJson(VALUE, 'row').slice(0, 16);
+    const readIv = () => getIvText(cipher.encryptJson(VALUE, 'row'));
 
     expect(readIv()).not.toEqual(readIv());
   });

@@ -71,7 +71,7 @@ describe('a corrupt record', () => {
     const { session } = app.services.account.getProfileServices();
 
     expect(await session.read(listLogEntries)).toMatchObject([
-      { name: 'corruptRow', type: 'sentences' },
+      { name: 'corruptRows', rows: [{ type: 'sentences' }] },
     ]);
   });
 });

@@ -1,4 +1,5 @@
 import { createMediaRef, getMediaId } from '../../domain/mediaRefs';
+import { createLruCache } from '../../storage/lruCache';
 import {
   deleteMediaEntries,
   listMediaEntries,
@@ -37,7 +38,7 @@ function getStatuses(entries) {
 export function createMediaService(session, { records, onChange }) {
   const { files } = session;
   const mediaFiles = createMediaFiles(session);
-  const cachedUris = new Map();
+  const cachedUris = createLruCache(MAX_CACHED_URI_COUNT);
 
   /** Deletes the files that have no entry, and publishes the statuses. */
   async function reconcileFiles() {
@@ -134,11 +135,7 @@ export function createMediaService(session, { records, onChange }) {
     const entry = await findEntry(studentId, ref);
     if (!entry) return null;
     const uri = cachedUris.get(ref) ?? (await createDisplayUri(entry));
-    cachedUris.delete(ref);
-    if (uri) cachedUris.set(ref, uri);
-    if (cachedUris.size > MAX_CACHED_URI_COUNT) {
-      cachedUris.delete(cachedUris.keys().next().value);
-    }
+    cachedUris.set(ref, uri);
     return uri;
   }
 

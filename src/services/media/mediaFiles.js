@@ -20,9 +20,8 @@ export function createMediaFiles({ files, crypto, cipher, profile, createId }) {
       return null;
     }
     const payload = await files.readFile(getPath(entry));
-    return (
-      cipher.decryptBytes(payload, getLabel(entry))?.toString('base64') ?? null
-    );
+    const bytes = cipher.decryptBytes(payload, getLabel(entry));
+    return bytes ? Buffer.from(bytes).toString('base64') : null;
   }
 
   const createTemporaryPath = () =>

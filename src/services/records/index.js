@@ -7,14 +7,12 @@ import {
   writeQueuedRecords,
 } from '../../storage/queueTable';
 import {
-  deleteRecordRow,
-  isRowCorrupt,
   listCurrentRecords,
   listHistoryRecords,
   readRecord,
 } from '../../storage/recordTable';
-import { schedulePullFromStart } from '../sync/pullStateEntry';
 import { readSettings, writeConsentChange } from './consentChanges';
+import { createCorruptRowHandler, discardRecords } from './corruptRows';
 import { createWriteQueue } from './writeQueue';
 
 /** Older assignments and schedule completions stay out of the store. */
@@ -47,15 +45,8 @@ async function writeConsentEvent(context, event) {
   return [eventChange, ...changes];
 }
 
-/** Removes a local record, and pulls the server's version of it again. */
-async function discardRecord(context, { type, recordKey, studentId }) {
-  await deleteRecordRow(context, recordKey);
-  await schedulePullFromStart(context, type, studentId);
-}
-
 /** Reads and writes one profile's records. `onLocalWrite` runs when there is work for sync. */
 export function createRecordsService(session, { onLocalWrite }) {
-  const corruptRowKeys = new Set();
   const getWindowStartMs = () => session.clock.now() - RECENT_WINDOW_MS;
 
   const writeQueue = createWriteQueue(session, changes => {
@@ -81,22 +72,11 @@ export function createRecordsService(session, { onLocalWrite }) {
     session.emit('recordsStored');
   }
 
-  session.onCorruptRow = async row => {
-    const rowKey = row.recordKey ?? row.type;
-    if (corruptRowKeys.has(rowKey)) return;
-    corruptRowKeys.add(rowKey);
-    session.logEvent('corruptRow', row);
-    if (!row.recordKey) return;
-    await writeQueue.enqueue(async context => {
-      // A write since the report may have replaced the row.
-      if (await isRowCorrupt(context, row.recordKey)) {
-        await discardRecord(context, row);
-      }
-      return [];
-    });
-    corruptRowKeys.delete(rowKey);
-    onLocalWrite();
-  };
+  session.onCorruptRow = createCorruptRowHandler({
+    clock: session.clock,
+    enqueueWrite: writeQueue.enqueue,
+    onRepaired: onLocalWrite,
+  });
 
   return {
     publishStoredChanges,
@@ -131,10 +111,7 @@ export function createRecordsService(session, { onLocalWrite }) {
     discardRefused: () =>
       writeQueue.enqueue(async context => {
         const entries = await listRefusedEntries(context);
-        for (const { type, recordKey, record } of entries) {
-          const { studentId } = record;
-          await discardRecord(context, { type, recordKey, studentId });
-        }
+        await discardRecords(context, entries);
         return entries.map(({ type, record }) => ({
           type,
           record: { ...record, deletedAt: record.updatedAt },

@@ -12,10 +12,14 @@ export function writePullState(context, pullState) {
   return writeEntry(context, ENTRY_NAME, pullState);
 }
 
-/** Makes the next sync pull the student's scope that holds `type` from the start. */
-export async function schedulePullFromStart(context, type, studentId) {
-  const pullState = await readPullState(context);
-  if (!pullState.students.some(student => student.id === studentId)) return;
-  const scope = isHistoryType(type) ? 'history' : 'current';
-  await writePullState(context, addBackfill(pullState, scope, studentId));
+/** Makes the next sync pull the student and scope of each `{type, studentId}` from the start. */
+export async function schedulePullFromStart(context, rows) {
+  let pullState = await readPullState(context);
+  for (const { type, studentId } of rows) {
+    if (pullState.students.some(student => student.id === studentId)) {
+      const scope = isHistoryType(type) ? 'history' : 'current';
+      pullState = addBackfill(pullState, scope, studentId);
+    }
+  }
+  await writePullState(context, pullState);
 }
