@@ -13,7 +13,7 @@ TODAY = get_local_date()
 
 @pytest.fixture(scope="module")
 def dev_client(settings):
-    app = create_dev_app(settings)
+    app = create_dev_app(settings, "http://localhost:8000")
     seed_database(app.state.session_factory, settings, TODAY)
     with TestClient(app) as client:
         yield client

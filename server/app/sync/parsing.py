@@ -11,7 +11,7 @@ from app.errors import InvalidRequestError, TooLargeError, format_validation_err
 from app.sync.record_types import RECORD_TYPES_BY_NAME
 from app.sync.records import Tombstone
 from app.sync.rows import Row
-from app.sync.schemas import PushResult
+from app.sync.schemas import PushResult, PushStatus
 
 logger = logging.getLogger(__name__)
 
@@ -19,11 +19,25 @@ MAX_PUSH_RECORDS = 500
 MAX_PUSH_BYTES = 2 * 1024 * 1024
 
 
-@dataclass
+@dataclass(slots=True)
 class PushEntry:
-    result: PushResult
-    # None if the record is invalid.
-    row: Row | None
+    type_name: str
+    id: str | None
+    student_id: str | None
+    # Empty if the record is invalid.
+    row: Row
+    is_stored: bool = False
+
+    def to_result(self) -> PushResult:
+        status: PushStatus = "invalid"
+        if self.row:
+            status = "accepted" if self.is_stored else "forbidden"
+        return PushResult(
+            type=sanitize_text(self.type_name),
+            id=self.id,
+            student_id=self.student_id,
+            status=status,
+        )
 
 
 def decode_batch(body: bytes) -> dict[str, list[Any]]:
@@ -50,29 +64,25 @@ def get_text_field(record: Any, name: str) -> str | None:
     return sanitize_text(value) if isinstance(value, str) else None
 
 
-def validate_record(type_name: str, record: Any) -> Row | None:
+def validate_record(type_name: str, record: Any) -> Row:
     record_type = RECORD_TYPES_BY_NAME.get(type_name)
     if record_type is None or not isinstance(record, dict):
-        return None
+        return {}
     is_deletion = record_type.is_deletable and record.get("deletedAt") is not None
     schema = Tombstone if is_deletion else record_type.schema
     try:
         return schema.model_validate(record, by_name=False).model_dump(by_alias=False)
     except ValidationError as error:
         logger.warning("Invalid %s record: %s", type_name, format_validation_errors(error.errors()))
-        return None
+        return {}
 
 
 def parse_batch(batch: dict[str, list[Any]]) -> list[PushEntry]:
-    """Return one entry per record. Its status is `invalid` until the record is stored."""
     return [
         PushEntry(
-            PushResult(
-                type=sanitize_text(type_name),
-                id=get_text_field(record, "id"),
-                student_id=get_text_field(record, "studentId"),
-                status="invalid",
-            ),
+            type_name,
+            get_text_field(record, "id"),
+            get_text_field(record, "studentId"),
             validate_record(type_name, record),
         )
         for type_name, records in batch.items()
