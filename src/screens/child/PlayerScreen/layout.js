@@ -8,7 +8,8 @@ const MAX_CHOICE_HEIGHT = 280;
 /** A tile may be this much wider or taller than its visual's own proportions. */
 const MAX_TILE_STRETCH = 1.25;
 /** One row is easiest to compare, so it wins unless another grid is this much larger. */
-const SINGLE_ROW_BIAS = 1.3;
+const SINGLE_ROW_BIAS = 1.1;
+const PAIR_ROW_BIAS = 1.6;
 const MIN_SIDE_BY_SIDE_RATIO = 2;
 const MAX_CARD_WIDTH = 760;
 const MAX_ICON_SIZE = 104;
@@ -18,6 +19,7 @@ const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 /** Returns the grid with the largest tiles that shows all `count` choices in `width` x `height`. */
 export function getChoiceLayout({ count, aspectRatio, width, height }) {
   const gap = Math.min(width, height) >= 300 ? 16 : 10;
+  const rowBias = count === 2 ? PAIR_ROW_BIAS : SINGLE_ROW_BIAS;
   const candidates = Array.from({ length: count }, (_, index) => {
     const rowCount = index + 1;
     const columnCount = Math.ceil(count / rowCount);
@@ -39,10 +41,7 @@ export function getChoiceLayout({ count, aspectRatio, width, height }) {
       gap,
       tileWidth: Math.floor(Math.min(cellWidth, stretchedSize * aspectRatio)),
       tileHeight: Math.floor(tileHeight),
-      score:
-        size *
-        (rowCount === 1 ? SINGLE_ROW_BIAS : 1) *
-        (isLargeEnough ? 1 : 0.1),
+      score: size * (rowCount === 1 ? rowBias : 1) * (isLargeEnough ? 1 : 0.1),
     };
   });
   return candidates.reduce((best, candidate) =>

@@ -16,7 +16,7 @@ const MODE_WIDTH = 40;
 const LINE_HEIGHT = 44;
 const SINGLE_ROW_WIDTH = 700;
 const SINGLE_ROW_ACTIONS_WIDTH = 372;
-const ACTION_ICON_MARGIN = 28;
+const ACTION_FONT_SIZE = 13;
 
 /**
  * The adult's part of the player: a coaching `line` and optional `actions`, each
@@ -80,10 +80,10 @@ export default function AdultBar({ supportMode, line, actions = [] }) {
                 <Icon name={icon} size={16} color={color} />
                 <Text
                   variant="label"
-                  maxScale={MAX_TEXT_SCALE}
+                  size={ACTION_FONT_SIZE}
+                  maxScale={1}
                   color={color}
                   numberOfLines={1}
-                  fitWidth={actionWidth - ACTION_ICON_MARGIN}
                 >
                   {t(id)}
                 </Text>
