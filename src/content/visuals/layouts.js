@@ -85,3 +85,17 @@ export function createPairVisual(mainPictureId, accentPictureId) {
     createPictureLayer(accentPictureId, { x: 77, y: 25, size: 44 }),
   ]);
 }
+
+/** Two square visuals of equal size on a diagonal, which fills a square cover better than a row. */
+export function createDiagonalVisual(first, second) {
+  return createVisual([
+    ...embedVisual(first, { x: 29, y: 31, size: 60 }),
+    ...embedVisual(second, { x: 71, y: 69, size: 60 }),
+  ]);
+}
+
+/** Enlarges the middle band of the square `visual` to `aspectRatio`, for content that is wide and low. */
+export function createBandVisual(visual, aspectRatio) {
+  const size = VISUAL_HEIGHT * aspectRatio;
+  return createVisual(embedVisual(visual, { x: size / 2, size }), aspectRatio);
+}

@@ -1,5 +1,6 @@
 /** Objects that can be drawn at any length with the same thickness. Each takes a length of 26-96 units. */
 import { createShapeLayer, createVisual } from './layers';
+import { createBandVisual } from './layouts';
 import { PALETTE } from './palette';
 
 function createPart(shape, options) {
@@ -144,5 +145,5 @@ const BUILDERS = {
 export const LONG_OBJECT_IDS = Object.keys(BUILDERS);
 
 export function createLongObjectVisual(objectId, length, fill) {
-  return createVisual(BUILDERS[objectId](length, fill));
+  return createBandVisual(createVisual(BUILDERS[objectId](length, fill)), 2.5);
 }

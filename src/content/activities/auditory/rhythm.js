@@ -1,4 +1,5 @@
 import {
+  createBandVisual,
   createShapeLayer,
   createVisual,
   embedVisual,
@@ -91,7 +92,10 @@ function createLevel({
         ...[rhythm, ...distractors].map(measureRhythm),
       );
       const createBars = value =>
-        createRhythmVisual(value, PITCH_COLORS[pitch], maxLength);
+        createBandVisual(
+          createRhythmVisual(value, PITCH_COLORS[pitch], maxLength),
+          2.5,
+        );
       const toneCues = [...rhythm].flatMap((tone, step) => [
         { pauseMs: TONE_GAP_MS },
         { sound: `tone_${pitch}_${TONES[tone].duration}`, step },

@@ -18,8 +18,8 @@ import {
   shuffleOthers,
 } from '../options';
 
-const ACTORS = parseLexemes('rabbit monkey penguin dog cat pig squirrel chick');
-const LOCATIONS = parseLexemes('house school sea mountain hospital');
+const ACTORS = parseLexemes('rabbit monkey penguin cat pig squirrel chick');
+const LOCATIONS = parseLexemes('house school sea mountain campsite');
 const ACTIONS = Object.entries({
   apple: '먹어요',
   banana: '먹어요',

@@ -1,8 +1,9 @@
 import { formatCount } from '../../../domain/grammar';
 import {
+  createCardVisual,
   createClusterVisual,
+  createDiagonalVisual,
   createPictureVisual,
-  createRowVisual,
   listRange,
 } from '../../visuals';
 import { COUNTABLE_OBJECTS } from '../counting';
@@ -10,7 +11,7 @@ import { defineListenActivity } from '../kinds';
 import { createChoices, createOption, dealVariants } from '../options';
 
 const MAX_COUNT = 9;
-const MIXED_SIZES = [19, 25, 31];
+const MIXED_SIZES = [21, 26, 31];
 const MOST = { attributive: '많은', predicate: '많아요', direction: -1 };
 const FEWEST = { attributive: '적은', predicate: '적어요', direction: 1 };
 
@@ -64,9 +65,11 @@ export default defineListenActivity({
   id: 'number-compare',
   area: 'number',
   title: '많아요, 적어요',
-  cover: createRowVisual(
-    [9, 2].map(count =>
-      createClusterVisual(createPictureVisual('cookie'), count),
+  cover: createDiagonalVisual(
+    ...[9, 2].map(count =>
+      createCardVisual(
+        createClusterVisual(createPictureVisual('cookie'), count),
+      ),
     ),
   ),
   guide: {

@@ -1,8 +1,9 @@
 import {
   createCountingRowsVisual,
+  createGridVisual,
+  createNumeralVisual,
   createPictureVisual,
   createScatterVisual,
-  createRowVisual,
 } from '../../visuals';
 import {
   createCountChoices,
@@ -40,10 +41,10 @@ export default defineCountActivity({
   id: 'number-count',
   area: 'number',
   title: '모두 몇 개일까요',
-  cover: createRowVisual([
-    createPictureVisual('apple'),
-    createPictureVisual('apple'),
-  ]),
+  cover: createGridVisual(
+    [...Array(3).fill(createPictureVisual('apple')), createNumeralVisual(3)],
+    2,
+  ),
   guide: {
     goal: '하나씩 짚어 세고, 마지막에 센 수가 전체 개수임을 알아요.',
     script: [

@@ -1,6 +1,8 @@
 import { attachCopula, formatCount } from '../../../domain/grammar';
 import {
+  createBandVisual,
   createClusterVisual,
+  createDiagonalVisual,
   createDiceVisual,
   createPictureVisual,
   createRowVisual,
@@ -18,6 +20,10 @@ import { defineMatchActivity } from '../kinds';
 import { createChoices, createOption } from '../options';
 
 const DISTANT_COUNTS = listRange(6, 9);
+
+function createEnlargedCluster(unit, count) {
+  return createBandVisual(createClusterVisual(unit, count), 2);
+}
 
 function createLevel({
   description,
@@ -63,10 +69,10 @@ export default defineMatchActivity({
   id: 'number-same-quantity',
   area: 'number',
   title: '같은 개수 찾기',
-  cover: createRowVisual([
+  cover: createDiagonalVisual(
     createDiceVisual(createPictureVisual('strawberry'), 3),
     createDiceVisual(DOT_VISUAL, 3),
-  ]),
+  ),
   guide: {
     goal: '숫자를 몰라도 두 묶음의 개수가 같은지 알아봐요.',
     script: [
@@ -82,6 +88,7 @@ export default defineMatchActivity({
       description: '하나나 둘을 훨씬 많은 묶음과 구별해요.',
       range: [1, 2],
       createLayout: createClusterVisual,
+      createSampleLayout: createEnlargedCluster,
       pickOtherCounts: (count, range, { random }) =>
         random.shuffle(DISTANT_COUNTS),
     }),
@@ -89,6 +96,7 @@ export default defineMatchActivity({
       description: '셋까지의 개수를 가까운 개수와 구별해요.',
       range: [1, 3],
       createLayout: createClusterVisual,
+      createSampleLayout: createEnlargedCluster,
     }),
     createLevel({
       description: '주사위 모양으로 놓인 다섯까지의 개수를 맞춰요.',

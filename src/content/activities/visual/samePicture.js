@@ -1,4 +1,4 @@
-import { createPictureVisual, createRowVisual } from '../../visuals';
+import { createPictureVisual, createDiagonalVisual } from '../../visuals';
 import {
   COLOR_GROUPS,
   CONCEPTS,
@@ -36,10 +36,10 @@ export default defineMatchActivity({
   id: 'visual-same-picture',
   area: 'visual',
   title: '같은 그림 찾기',
-  cover: createRowVisual([
-    createPictureVisual('rabbit'),
-    createPictureVisual('rabbit'),
-  ]),
+  cover: createDiagonalVisual(
+    createPictureVisual('ladybug'),
+    createPictureVisual('ladybug'),
+  ),
   guide: {
     goal: '보기 그림을 살펴보고 똑같은 그림을 찾아요. 그림으로 의사소통하는 데 바탕이 돼요.',
     script: [

@@ -1,4 +1,8 @@
-import { createPictureVisual, createRowVisual, PALETTE } from '../../visuals';
+import {
+  createPictureVisual,
+  createDiagonalVisual,
+  PALETTE,
+} from '../../visuals';
 import { parseLexemes, pickFromSameGroup } from '../concepts';
 import { defineMatchActivity } from '../kinds';
 import { createNounChoices } from '../options';
@@ -61,10 +65,10 @@ export default defineMatchActivity({
   id: 'visual-shadow',
   area: 'visual',
   title: '그림자 짝 찾기',
-  cover: createRowVisual([
+  cover: createDiagonalVisual(
     createPictureVisual('teddy_bear'),
     createPictureVisual('teddy_bear', SHADOW),
-  ]),
+  ),
   guide: {
     goal: '색과 무늬 없이 윤곽만 보고 사물을 알아봐요.',
     script: [
