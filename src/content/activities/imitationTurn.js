@@ -70,7 +70,7 @@ function createChildSegment(option) {
           y: 16,
           size: 24,
         }),
-        createPictureSprite('core_your_turn', {
+        createPictureSprite('core_my_turn', {
           ...LEFT_POSITION,
           y: 64,
           size: 62,
@@ -110,10 +110,17 @@ export function createImitationTurn(models) {
     scene: {
       backdropId: 'meadow',
       sprites: [
-        createPictureSprite('mouth_closed', {
-          id: 'mouth',
-          size: 80,
+        createPictureSprite('mascot', {
+          x: 56,
+          y: 62,
+          size: 62,
           motion: 'sway',
+        }),
+        createPictureSprite('talk', {
+          x: 112,
+          y: 38,
+          size: 48,
+          motion: 'float',
         }),
       ],
     },

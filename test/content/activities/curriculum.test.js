@@ -23,6 +23,9 @@ const LIMITED_ITEM_COUNTS = {
   'number-money': { 1: 8, 2: 8 },
   'auditory-rhythm': { 1: 6, 2: 6 },
   'aac-find-symbol': { 1: 4, 2: 8 },
+  'daily-handwashing': { 1: 4 },
+  'daily-toileting': { 1: 5 },
+  'daily-dressing': { 1: 5, 2: 4 },
 };
 
 const SETTINGS = listPairs(

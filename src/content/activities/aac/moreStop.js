@@ -209,7 +209,7 @@ function createCommandTurn(context) {
       ...otherCommands,
     ],
     respond({ label, motion, soundId }) {
-      const text = `콩이야, ${label}!`;
+      const text = `콩아, ${label}!`;
       return motion
         ? createResponse({
             text,

@@ -15,7 +15,7 @@ export const ACTIONS = {
   verb_jump: { soundId: 'boing', motion: 'bounce' },
   verb_dance: { soundId: 'maracas', motion: 'sway' },
   verb_swim: { soundId: 'whoosh', motion: 'float', backdropId: 'sea' },
-  verb_sing: { soundId: 'xylophone', motion: 'sway' },
+  verb_run: { soundId: 'footsteps', motion: 'bounce' },
   verb_draw: { soundId: 'sparkle', motion: 'pulse' },
   verb_play: { soundId: 'laugh', motion: 'bounce' },
 };

@@ -132,7 +132,7 @@ export default defineSequenceActivity({
     fading:
       '한 칸씩 짚으며 말하다가, 빈칸만 가리키고, 나중에는 듣기만 하고 고르게 해요.',
     followUp:
-      '간식 시간에 ‘문장 만들기’로 “사과 주세요”를 만들어 실제로 받아 봐요.',
+      '간식 시간에 ‘말하기’의 ‘문장’에서 “사과 주세요”를 만들어 실제로 받아 봐요.',
   },
   levels: [
     createSentenceLevel('“○○ 주세요”에서 물건을 채워요.', REQUESTED_IDS, id => [

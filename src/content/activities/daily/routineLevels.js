@@ -21,17 +21,12 @@ function createStepOption({ pictureId, label }) {
   return createPictureOption(pictureId, label);
 }
 
-/** Returns every selection of `count` of `values` that keeps their order. */
-function listSubsequences(values, count) {
-  if (count === 0) {
-    return [[]];
-  }
-  return values.flatMap((value, index) =>
-    listSubsequences(values.slice(index + 1), count - 1).map(rest => [
-      value,
-      ...rest,
-    ]),
-  );
+/** Returns every run of `count` consecutive steps. A strip never skips a step, which would teach a wrong order. */
+function listStrips(taskId, count) {
+  const steps = getSteps(taskId);
+  return steps
+    .slice(count - 1)
+    .map((_, index) => steps.slice(index, index + count));
 }
 
 function listBlanks(strips, isLastBlank) {
@@ -89,7 +84,7 @@ export function createRoutineLevel(
     allowsPhotos: false,
     listTargets: () =>
       listBlanks(
-        stepCounts.flatMap(count => listSubsequences(getSteps(taskId), count)),
+        stepCounts.flatMap(count => listStrips(taskId, count)),
         isLastBlank,
       ),
     createQuestion: (target, { random }) =>
@@ -102,13 +97,7 @@ export function createOrderLevel(description, taskId) {
   return {
     description,
     allowsPhotos: false,
-    listTargets() {
-      const steps = getSteps(taskId);
-      return listBlanks(
-        steps.slice(2).map((_, index) => steps.slice(index, index + 3)),
-        false,
-      );
-    },
+    listTargets: () => listBlanks(listStrips(taskId, 3), false),
     createQuestion(target, { random }) {
       const hiddenSteps = getSteps(taskId).filter(
         step => !target.steps.includes(step),

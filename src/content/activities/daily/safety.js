@@ -194,14 +194,14 @@ export default defineSituationActivity({
         [
           'safety_dont_touch',
           '안기기 싫은데 누가 안으려고 해요',
-          'face_girl_angry',
+          'face_boy_angry',
         ],
         ['core_no', '모르는 사람이 사탕을 주며 같이 가자고 해요', 'candy'],
         ['core_no', '모르는 사람이 차에 타라고 해요', 'car'],
         [
           'scene_tell_adult',
           '누가 내 몸을 만지고 비밀로 하래요',
-          'face_girl_sad',
+          'face_boy_sad',
         ],
         ['scene_tell_adult', '누가 나를 때렸어요', 'verb_cry'],
         ['safety_fire', '부엌에서 연기가 나는 것을 봤어요', 'kitchen'],

@@ -47,7 +47,7 @@ function createOpeningScene({ history }, pictureId) {
 function createPercussionTurn(context) {
   return {
     text: '눌러서 소리를 내 봐요',
-    scene: createOpeningScene(context, 'music'),
+    scene: createOpeningScene(context, 'song'),
     options: createPercussionOptions(),
     respond: ({ label, pictureId, soundIds }) =>
       createResponse({
@@ -113,7 +113,7 @@ function createNoteTurn(context, replaysTune) {
 function createSongTurn(context) {
   return {
     text: '누르면 노래가 이어져요',
-    scene: createOpeningScene(context, 'music'),
+    scene: createOpeningScene(context, 'song'),
     options: context
       .shuffleForRun(SONGS)
       .map(song => createPictureOption(song.pictureId, song.title, song)),

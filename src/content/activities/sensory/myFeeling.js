@@ -40,7 +40,7 @@ const BODY_STATES = [
 const INTENSITIES = [
   ['조금', 2],
   ['아주 많이', 5],
-  ['제법', 3],
+  ['중간쯤', 3],
   ['많이', 4],
   ['아주 조금', 1],
 ];
@@ -73,11 +73,12 @@ const CONTENT_PICTURE_IDS = ['face_boy_happy', 'adjective_okay'];
 const LISTENING_SCENE = {
   backdropId: 'room',
   sprites: [
-    createPictureSprite('mascot', {
-      id: 'mascot',
-      y: 56,
-      size: 60,
-      motion: 'sway',
+    createPictureSprite('mascot', { x: 46, y: 64, size: 58, motion: 'sway' }),
+    createSprite(createPairVisual('red_heart', 'core_what'), {
+      x: 112,
+      y: 46,
+      size: 62,
+      motion: 'pulse',
     }),
   ],
 };

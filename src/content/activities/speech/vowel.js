@@ -6,7 +6,7 @@ const VOWEL_PICTURES = {
   아: 'baby',
   오: 'duck',
   우: 'umbrella',
-  이: 'dental_clinic',
+  이: 'body_tooth',
   어: 'person_mother',
   에: 'elevator',
 };

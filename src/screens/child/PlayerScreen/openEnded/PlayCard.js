@@ -47,7 +47,7 @@ export default function PlayCard({
         />
         <RoundButton
           label={t('openEnded.otherOptions')}
-          icon="caret-forward"
+          icon="arrow-forward"
           variant="control"
           scanGroup="play"
           disabled={!canShowOtherOptions}

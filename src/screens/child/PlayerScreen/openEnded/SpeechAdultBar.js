@@ -50,7 +50,7 @@ export default function SpeechAdultBar({
   }
 
   return (
-    <AdultRegion style={styles.bar}>
+    <AdultRegion role="toolbar" style={styles.bar}>
       {OBSERVATIONS.map(observation => (
         <BarButton
           key={observation}

@@ -6,6 +6,8 @@ import { STAGE_HEIGHT, STAGE_WIDTH } from '../../../../content/play';
 import { useSpriteStyle } from './useSpriteStyle';
 
 const FRAME_MS = 280;
+const REPEAT_DELAY_MS = 1000;
+const MAX_SPREAD = 1.5;
 
 /** Returns the Visual to show: a sprite with `frames` steps through them and rests on the last. */
 function useSpriteVisual(
@@ -23,7 +25,7 @@ function useSpriteVisual(
     }
     const timeoutId = setTimeout(
       () => setPosition({ frames, index: (index + 1) % frames.length }),
-      FRAME_MS / tempo,
+      (index === frames.length - 1 ? REPEAT_DELAY_MS : FRAME_MS) / tempo,
     );
     return () => clearTimeout(timeoutId);
   }, [frames, index, hasNextFrame, isMoving, tempo]);
@@ -31,12 +33,14 @@ function useSpriteVisual(
   return frames ? frames[index] : visual;
 }
 
-/** Sprites keep their proportions: stage units are fitted to `stageSize` and centred in it. */
+/** Sizes follow the stage's tighter axis. Positions spread along the other one, up to MAX_SPREAD. */
 function getFrame(sprite, { width, height }) {
   const scale = Math.min(width / STAGE_WIDTH, height / STAGE_HEIGHT);
+  const scaleX = Math.min(width / STAGE_WIDTH, scale * MAX_SPREAD);
+  const scaleY = Math.min(height / STAGE_HEIGHT, scale * MAX_SPREAD);
   return {
-    x: width / 2 + (sprite.x - STAGE_WIDTH / 2) * scale,
-    y: height / 2 + (sprite.y - STAGE_HEIGHT / 2) * scale,
+    x: width / 2 + (sprite.x - STAGE_WIDTH / 2) * scaleX,
+    y: height / 2 + (sprite.y - STAGE_HEIGHT / 2) * scaleY,
     size: sprite.size * scale,
     width,
     height,
