@@ -4,7 +4,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from app.config import Settings
 from app.database import create_database_engine, create_session_factory
 from app.main import create_app
-from dev.server import center_accounts, fixtures, jobs
+from dev.server import fixtures, jobs
 
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
@@ -20,6 +20,6 @@ def create_dev_app(settings: Settings, public_url: str = "http://localhost:8000"
         allow_headers=["*"],
         expose_headers=["Retry-After"],
     )
-    for module in (fixtures, center_accounts, jobs):
-        app.include_router(module.router)
+    app.include_router(fixtures.router)
+    app.include_router(jobs.router)
     return app

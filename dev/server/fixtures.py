@@ -74,7 +74,8 @@ def create_center_fixture(
         for teacher in teachers:
             for student in students:
                 link_student(session, teacher, student)
-        account = CenterLogin(email=f"{center_id}@example.com", password=secrets.token_urlsafe())
+        email = f"{center_id.hex[:12]}@example.com"
+        account = CenterLogin(email=email, password=secrets.token_urlsafe())
         add_center_account(session, settings, teachers[0], account.email, account.password)
         fixture = CenterFixture(
             center_id=center_id,

@@ -1,10 +1,8 @@
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 const SIZE_TOLERANCE_POINTS = 2;
 
-/** Prints `html` with Chromium, as the system's print service would, and saves it to `path`. */
-export async function renderHtmlToPdf(browser, html, path) {
-  const page = await browser.newPage();
-  await page.setContent(html);
+/** Prints `page` as the system's print service would, and saves it to `path`. */
+export async function printPageToPdf(page, path) {
   await page.evaluate(() => document.fonts.ready);
   const pdf = await page.pdf({
     path,
@@ -16,7 +14,6 @@ export async function renderHtmlToPdf(browser, html, path) {
   const imageCount = await page.evaluate(
     () => [...document.images].filter(image => image.naturalWidth > 0).length,
   );
-  await page.close();
 
   const source = pdf.toString('latin1');
   const [, width, height] = source.match(/MediaBox \[0 0 ([\d.]+) ([\d.]+)\]/);
@@ -29,4 +26,12 @@ export async function renderHtmlToPdf(browser, html, path) {
       Math.abs(width - A4_SIZE_POINTS.width) < SIZE_TOLERANCE_POINTS &&
       Math.abs(height - A4_SIZE_POINTS.height) < SIZE_TOLERANCE_POINTS,
   };
+}
+
+export async function renderHtmlToPdf(browser, html, path) {
+  const page = await browser.newPage();
+  await page.setContent(html);
+  const result = await printPageToPdf(page, path);
+  await page.close();
+  return result;
 }

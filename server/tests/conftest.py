@@ -12,7 +12,7 @@ from sqlalchemy import make_url
 
 from app.main import create_app
 from dev.server.databases import connect_to_server, create_temporary_database
-from dev.server.fixtures import CenterOptions, create_center_fixture
+from dev.server.fixtures import CenterLogin, CenterOptions, create_center_fixture
 from dev.server.settings import create_dev_settings
 from tests.devices import DeviceClient
 from tests.factories import build_grant
@@ -33,6 +33,7 @@ hypothesis.settings.load_profile("harukong")
 @dataclass
 class CenterClients:
     id: UUID
+    login: CenterLogin
     students: list[DeviceClient]
     teachers: list[DeviceClient]
 
@@ -73,6 +74,7 @@ def create_center(client, session_factory, settings):
 
         return CenterClients(
             fixture.center_id,
+            fixture.center_account,
             [create_device(login, login.profile.id) for login in fixture.students],
             [create_device(login, first_student_id) for login in fixture.teachers],
         )
@@ -93,6 +95,12 @@ def student(center):
 @pytest.fixture
 def teacher(center):
     return center.teachers[0]
+
+
+@pytest.fixture
+def login(center):
+    """The email and password of the center account of `teacher`."""
+    return center.login
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ import jwt
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from app.auth.tokens import ALGORITHM
+from app.auth.tokens import ALGORITHM, load_signing_key
 from app.config import Settings
 from app.models import AccessGrant, Invitation, PasswordReset, WebSession
 
@@ -20,7 +20,7 @@ Grant = TypeVar("Grant", bound=AccessGrant)
 
 def encode_grant_token(settings: Settings, grant: AccessGrant) -> str:
     claims = {"sub": grant.id.hex, "aud": grant.__tablename__}
-    return jwt.encode(claims, settings.token_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 def find_grant(session: Session, model: type[Grant], grant_id: UUID) -> Grant | None:
@@ -35,9 +35,9 @@ def find_grant(session: Session, model: type[Grant], grant_id: UUID) -> Grant | 
 def find_grant_by_token(
     session: Session, settings: Settings, model: type[Grant], token: str
 ) -> Grant | None:
-    secret = settings.token_secret.get_secret_value()
+    key = load_signing_key(settings)
     try:
-        claims = jwt.decode(token, secret, algorithms=[ALGORITHM], audience=model.__tablename__)
+        claims = jwt.decode(token, key, algorithms=[ALGORITHM], audience=model.__tablename__)
     except jwt.InvalidTokenError:
         return None
     return find_grant(session, model, UUID(claims["sub"]))

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useStyles, useTheme } from '../../hooks/useTheme';
-import { PAGE_MARGIN } from '../../theme';
+import { PAGE_MARGIN, RADII } from '../../theme';
 import Text from '../Text';
 import Button from './Button';
 import EmptyState from './EmptyState';
@@ -78,7 +78,12 @@ export default function CenterWebView({ redirectUrl, onToken }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     // The pages have their own margins.
-    frame: { flex: 1, marginHorizontal: -PAGE_MARGIN },
+    frame: {
+      flex: 1,
+      marginHorizontal: -PAGE_MARGIN,
+      borderRadius: RADII.large,
+      overflow: 'hidden',
+    },
     progress: {
       position: 'absolute',
       inset: 0,

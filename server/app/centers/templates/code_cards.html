@@ -19,7 +19,7 @@
     <p class="code" role="img" aria-label="학습 코드 {{ card.code | join(' ') }}">
       {%- for digit in card.code %}<span>{{ digit }}</span>{% endfor -%}
     </p>
-    <p class="caption">하루콩 앱에서 이 숫자를 눌러 주세요. 비밀번호처럼 보관해 주세요.</p>
+    <p class="caption">하루콩 앱에서 누르는 코드예요. 잘 보관해 주세요.</p>
   </li>
   {% endfor %}
 </ul>
