@@ -57,3 +57,13 @@ export const QUICK_TALK_TILES = Object.entries(ROWS).flatMap(([rowId, tiles]) =>
     ...properties,
   })),
 );
+
+/** Each row's theme tint, by `rowId`. */
+export const QUICK_TALK_ROW_TINTS = {
+  urgent: 'red',
+  answers: 'blue',
+  control: 'green',
+  core: 'yellow',
+  needs: 'orange',
+  social: 'purple',
+};

@@ -10,8 +10,10 @@ export const ROUTES = {
 
   quickTalk: 'QuickTalk',
   sentenceBuilder: 'SentenceBuilder',
+  savedSentences: 'SavedSentences',
   scenes: 'Scenes',
   safetyCards: 'SafetyCards',
+  safetyCard: 'SafetyCard',
 
   schedule: 'Schedule',
   timer: 'Timer',

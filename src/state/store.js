@@ -4,13 +4,22 @@ import freePlay from './freePlay';
 import media from './media';
 import preferences from './preferences';
 import records from './records';
+import sentenceDrafts from './sentences';
 import { serviceEvents } from './serviceEvents';
 import sync from './sync';
 
 /** SQLite is the source of truth; the store is its projection. */
 export function createStore(services) {
   const store = configureStore({
-    reducer: { account, freePlay, media, preferences, records, sync },
+    reducer: {
+      account,
+      freePlay,
+      media,
+      preferences,
+      records,
+      sentenceDrafts,
+      sync,
+    },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

@@ -10,6 +10,7 @@ import guardian from './ko/guardian';
 import player from './ko/player';
 import openEnded from './ko/openEnded';
 import signIn from './ko/signIn';
+import talk from './ko/talk';
 import today from './ko/today';
 
 const translation = {
@@ -22,6 +23,7 @@ const translation = {
   player,
   openEnded,
   signIn,
+  talk,
   today,
 };
 

@@ -5,7 +5,7 @@ import ScreenFrame from '../ScreenFrame';
 import SelectionScope from '../selection/SelectionScope';
 import ChildNavigationBar from './ChildNavigationBar';
 import TimerIndicator from './TimerIndicator';
-import UnspokenCaption from './UnspokenCaption';
+import SpeechCaption from './SpeechCaption';
 
 /**
  * The frame of every child screen. `section` (today, areas, talk or day) shows
@@ -18,6 +18,7 @@ export default function ChildScreen({
   backgroundColor,
   hasDarkHeader,
   hasCaption = true,
+  isBoard = false,
   hasTimerIndicator = true,
   children,
 }) {
@@ -34,7 +35,10 @@ export default function ChildScreen({
         <View style={styles.content}>
           {children}
           {hasCaption && isFocused && (
-            <UnspokenCaption top={hasDarkHeader ? insets.top : 0} />
+            <SpeechCaption
+              isBoard={isBoard}
+              top={hasDarkHeader ? insets.top : 0}
+            />
           )}
         </View>
         {hasTimerIndicator && <TimerIndicator />}

@@ -7,12 +7,16 @@ import Picture from '../Picture';
 import Selectable from '../selection/Selectable';
 import Text from '../Text';
 
-/** A child's wide control: `pictureId` or `icon`, then its label. `variant` is primary or card. */
+/**
+ * A child's wide control: `pictureId` or `icon`, then its label; given both, the icon trails.
+ * `variant` is primary or card.
+ */
 export default function PillButton({
   label,
   pictureId,
   icon,
   variant = 'primary',
+  isCompact = false,
   ...selectableProps
 }) {
   const { surface } = useTheme();
@@ -24,6 +28,7 @@ export default function PillButton({
       <Pill
         style={[
           styles.pill,
+          isCompact && styles.compact,
           !isPrimary && surface,
           selectableProps.disabled && styles.disabled,
         ]}
@@ -31,16 +36,17 @@ export default function PillButton({
         {pictureId && (
           <Picture pictureId={pictureId} imageStyle="realistic" size={38} />
         )}
-        {icon && <Icon name={icon} size={28} color={color} />}
+        {icon && !pictureId && <Icon name={icon} size={28} color={color} />}
         <Text
           variant="childLabel"
           size={21}
-          maxScale={1.4}
+          maxScale={isCompact ? 1.1 : 1.4}
           color={color}
           style={styles.label}
         >
           {label}
         </Text>
+        {icon && pictureId && <Icon name={icon} color={color} />}
       </Pill>
     </Selectable>
   );
@@ -58,6 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADII.pill,
   },
+  compact: { gap: 6, paddingHorizontal: 8 },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.4 },
 });

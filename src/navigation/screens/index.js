@@ -4,10 +4,12 @@ import day from './day';
 import guardian from './guardian';
 import home from './home';
 import player from './player';
+import talk from './talk';
 
 export const CHILD_SCREENS = {
   ...home,
   ...player,
+  ...talk,
   ...day,
 };
 

@@ -13,11 +13,12 @@ import Card from '../../../components/adult/Card';
 import DigitPad from '../../../components/adult/DigitPad';
 import ScreenFrame from '../../../components/ScreenFrame';
 import Text from '../../../components/Text';
+import { LEARNING_CODE_LENGTH } from '../../../config/limits';
 import { ROUTES } from '../../../navigation/routeNames';
 import { signInWithCode } from '../../../state/account';
 import { PAGE_MARGIN } from '../../../theme';
 import BrandHeader, { CARD_OVERLAP } from './components/BrandHeader';
-import CodeCells, { CODE_LENGTH } from './components/CodeCells';
+import CodeCells from './components/CodeCells';
 import { describeSignInError } from './describeSignInError';
 
 const COMPACT_HEIGHT = 780;
@@ -70,14 +71,14 @@ export default function SignInScreen({ navigation }) {
             </Text>
             <CodeCells code={code} hasError={error?.kind === 'notFound'} />
             <DigitPad
-              maxLength={CODE_LENGTH}
+              maxLength={LEARNING_CODE_LENGTH}
               onChange={changeCode}
               disabled={isSubmitting}
               keyHeight={isCompact ? 48 : 58}
             />
             <Button
               label={t('signIn.submit')}
-              disabled={code.length !== CODE_LENGTH}
+              disabled={code.length !== LEARNING_CODE_LENGTH}
               isBusy={isSubmitting}
               onPress={submitCode}
             />

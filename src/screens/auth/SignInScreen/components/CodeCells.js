@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Text from '../../../../components/Text';
+import { LEARNING_CODE_LENGTH } from '../../../../config/limits';
 import { useStyles } from '../../../../hooks/useTheme';
 import { RADII } from '../../../../theme';
-
-export const CODE_LENGTH = 8;
 
 export default function CodeCells({ code, hasError }) {
   const { t } = useTranslation();
@@ -15,12 +14,12 @@ export default function CodeCells({ code, hasError }) {
       aria-label={t('signIn.enteredDigits', { count: code.length })}
       style={styles.row}
     >
-      {Array.from({ length: CODE_LENGTH }, (_, index) => (
+      {Array.from({ length: LEARNING_CODE_LENGTH }, (_, index) => (
         <View
           key={index}
           style={[
             styles.cell,
-            index === CODE_LENGTH / 2 && styles.groupStart,
+            index === LEARNING_CODE_LENGTH / 2 && styles.groupStart,
             index === code.length && styles.currentCell,
             hasError && styles.invalidCell,
           ]}

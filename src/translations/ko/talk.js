@@ -1,0 +1,33 @@
+export default {
+  quickTalkTitle: '빠른 말',
+  sentence: {
+    placeholder: '그림을 골라 문장을 만들어요',
+    speak: '문장 말하기',
+    speakShort: '말하기',
+    undo: '하나 지우기',
+    clear: '모두 지우기',
+    save: '문장 저장하기',
+    saved: '저장했어요',
+    options: '말끝',
+    savedList: '내 문장',
+    subcategories: '종류 고르기, {{label}}',
+    toggles: {
+      past: '지난 일',
+      present: '지금 일',
+      future: '나중 일',
+      statement: '알려 줘요',
+      question: '물어봐요',
+      suggestion: '같이 해요',
+      polite: '존댓말',
+      casual: '반말',
+      sentence: '문장으로',
+      words: '낱말 그대로',
+    },
+  },
+  savedEmpty: '문장을 만들고 별을 누르면 여기에 모여요',
+  safety: {
+    empty: '안전 카드가 아직 없어요',
+    repeat: '다시 말하기',
+    body: '몸 그림',
+  },
+};
