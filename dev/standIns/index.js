@@ -5,6 +5,7 @@ import { createKeepAwakeStandIn } from './keepAwake';
 import { createKeychainStandIn } from './keychain';
 import { createKeyEventsStandIn } from './keyEvents';
 import { createNetworkStandIn } from './network';
+import { createPageViewStandIn } from './PageView';
 import { createPhotoPickerStandIn } from './photoPicker';
 import { createPrinterStandIn } from './printer';
 import { createRecorderStandIn } from './recorder';
@@ -23,6 +24,7 @@ export function createStandInDevice(options) {
     keychain: createKeychainStandIn(options),
     keyEvents: createKeyEventsStandIn(),
     network: createNetworkStandIn(),
+    PageView: createPageViewStandIn(),
     photoPicker: createPhotoPickerStandIn(options),
     printer: createPrinterStandIn(),
     recorder: createRecorderStandIn(options),

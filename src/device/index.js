@@ -5,6 +5,7 @@ import { createKeepAwakeDevice } from './keepAwake';
 import { createKeychainDevice } from './keychain';
 import { createKeyEventsDevice } from './keyEvents';
 import { createNetworkDevice } from './network';
+import { createPageViewDevice } from './PageView';
 import { createPhotoPickerDevice } from './photoPicker';
 import { createPrinterDevice } from './printer';
 import { createRecorderDevice } from './recorder';
@@ -22,6 +23,7 @@ export function createPhoneDevice() {
     keychain: createKeychainDevice(),
     keyEvents: createKeyEventsDevice(),
     network: createNetworkDevice(),
+    PageView: createPageViewDevice(),
     photoPicker: createPhotoPickerDevice(),
     printer: createPrinterDevice(),
     recorder: createRecorderDevice(),

@@ -92,6 +92,7 @@ export function createServices({
     photoPicker: systemDialogs.trackMethods(device.photoPicker, ['pickPhoto']),
     recorder: systemDialogs.trackMethods(device.recorder, ['start']),
     systemSettings: device.systemSettings,
+    PageView: device.PageView,
     WebSignInView: device.WebSignInView,
   };
 }

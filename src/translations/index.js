@@ -9,6 +9,7 @@ import gate from './ko/gate';
 import guardian from './ko/guardian';
 import player from './ko/player';
 import openEnded from './ko/openEnded';
+import print from './ko/print';
 import signIn from './ko/signIn';
 import talk from './ko/talk';
 import today from './ko/today';
@@ -22,6 +23,7 @@ const translation = {
   guardian,
   player,
   openEnded,
+  print,
   signIn,
   talk,
   today,

@@ -5,6 +5,7 @@ import { createFakeKeepAwake } from './keepAwake';
 import { createFakeKeychain } from './keychain';
 import { createFakeKeyEvents } from './keyEvents';
 import { createFakeNetwork } from './network';
+import { createFakePageView } from './PageView';
 import { createFakePhotoPicker } from './photoPicker';
 import { createFakePrinter } from './printer';
 import { createFakeRecorder } from './recorder';
@@ -24,6 +25,7 @@ export function createFakeDevice(overrides = {}) {
     keychain: createFakeKeychain(),
     keyEvents: createFakeKeyEvents(),
     network,
+    PageView: createFakePageView(),
     photoPicker: createFakePhotoPicker(),
     printer: createFakePrinter(),
     recorder: createFakeRecorder(),

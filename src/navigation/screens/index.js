@@ -4,6 +4,7 @@ import day from './day';
 import guardian from './guardian';
 import home from './home';
 import player from './player';
+import print from './print';
 import talk from './talk';
 
 export const CHILD_SCREENS = {
@@ -22,4 +23,5 @@ export const ENTRY_SCREENS = {
 export const ADULT_SCREENS = {
   ...center,
   ...guardian,
+  ...print,
 };

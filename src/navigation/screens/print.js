@@ -1,0 +1,6 @@
+import { ROUTES } from '../routeNames';
+
+export default {
+  [ROUTES.printPreview]: () =>
+    require('../../screens/guardian/PrintPreviewScreen').default,
+};
