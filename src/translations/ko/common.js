@@ -13,6 +13,7 @@ export default {
   previousPage: '이전 쪽',
   nextPage: '다음 쪽',
   homework: '숙제',
+  student: '학생',
   stamp: '참 잘했어요',
   stamped: '도장 받았어요',
   needsSignIn: '{{label}}, 다시 로그인해야 해요',
