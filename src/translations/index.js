@@ -7,6 +7,7 @@ import day from './ko/day';
 import device from './ko/device';
 import gate from './ko/gate';
 import guardian from './ko/guardian';
+import media from './ko/media';
 import player from './ko/player';
 import openEnded from './ko/openEnded';
 import print from './ko/print';
@@ -21,6 +22,7 @@ const translation = {
   device,
   gate,
   guardian,
+  media,
   player,
   openEnded,
   print,

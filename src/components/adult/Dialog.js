@@ -13,7 +13,11 @@ import { PAGE_MARGIN, RADII } from '../../theme';
 import Text from '../Text';
 import Button from './Button';
 
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+export const MODAL_ORIENTATIONS = [
+  'portrait',
+  'portrait-upside-down',
+  'landscape',
+];
 
 /** An adult's question or notice, shown while it is mounted. Without `onConfirm` it only closes. */
 export default function Dialog({
@@ -41,7 +45,7 @@ export default function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={ORIENTATIONS}
+      supportedOrientations={MODAL_ORIENTATIONS}
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -1,0 +1,162 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  isBlankQuery,
+  listEntries,
+  searchEntries,
+} from '../../../domain/librarySearch';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useTheme } from '../../../hooks/useTheme';
+import { PAGE_MARGIN } from '../../../theme';
+import Picture from '../../Picture';
+import Text from '../../Text';
+import Chip from '../Chip';
+import EmptyState from '../EmptyState';
+import LibraryTile from './LibraryTile';
+import SearchField from './SearchField';
+
+const GAP = 8;
+const MIN_TILE_WIDTH = 78;
+
+/** Splits each section into rows of `columnCount` entries. Its first row carries its label. */
+function createRows(sections, columnCount) {
+  return sections.flatMap(({ id, label, entries }) =>
+    Array.from(
+      { length: Math.ceil(entries.length / columnCount) },
+      (_, index) => ({
+        key: `${id}:${index}`,
+        heading: index === 0 ? label : null,
+        entries: entries.slice(index * columnCount, (index + 1) * columnCount),
+      }),
+    ),
+  );
+}
+
+function CategoryChips({ categories, categoryId, onChange }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.chipScroller}
+      contentContainerStyle={styles.chips}
+    >
+      {categories.map(({ id, label, pictureId }) => (
+        <Chip
+          key={id}
+          label={label}
+          leading={
+            <Picture pictureId={pictureId} imageStyle="realistic" size={22} />
+          }
+          isSelected={id === categoryId}
+          onPress={() => onChange(id)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+/**
+ * Fills its parent with the entries of `categories` (see content/library.js), by
+ * category or by search. `getTileProps(entry)` returns extra props of its LibraryTile.
+ */
+export default function LibraryBrowser({
+  categories,
+  studentId,
+  getTileProps,
+  onSelect,
+}) {
+  const { t } = useTranslation();
+  const { textScale } = useTheme();
+  const [size, layoutProps] = useLayoutSize();
+  const [query, setQuery] = useState('');
+  const [categoryId, setCategoryId] = useState(categories[0].id);
+  const isSearching = !isBlankQuery(query);
+  const sections = useMemo(
+    () =>
+      isSearching
+        ? [
+            {
+              id: 'results',
+              entries: searchEntries(listEntries(categories), query),
+            },
+          ]
+        : categories.find(({ id }) => id === categoryId).sections,
+    [categories, categoryId, isSearching, query],
+  );
+
+  function renderList(width) {
+    const columnCount = Math.floor(
+      (width + GAP) / (MIN_TILE_WIDTH * Math.sqrt(textScale) + GAP),
+    );
+    const tileWidth = Math.floor((width + GAP) / columnCount - GAP);
+    const renderRow = ({ item: { heading, entries } }) => (
+      <>
+        {heading && (
+          <Text
+            role="heading"
+            variant="label"
+            size={15}
+            color="textSecondary"
+            style={styles.heading}
+          >
+            {heading}
+          </Text>
+        )}
+        <View style={styles.row}>
+          {entries.map(entry => (
+            <LibraryTile
+              key={entry.id}
+              entry={entry}
+              studentId={studentId}
+              width={tileWidth}
+              onSelect={onSelect}
+              {...getTileProps(entry)}
+            />
+          ))}
+        </View>
+      </>
+    );
+    return (
+      <FlatList
+        // A new key resets the scroll offset.
+        key={isSearching ? query : categoryId}
+        data={createRows(sections, columnCount)}
+        renderItem={renderRow}
+        initialNumToRender={7}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          <EmptyState
+            title={t('media.library.noResults')}
+            message={t('media.library.noResultsHint')}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <View style={styles.browser} {...layoutProps}>
+      <SearchField value={query} onChange={setQuery} />
+      {!isSearching && (
+        <CategoryChips
+          categories={categories}
+          categoryId={categoryId}
+          onChange={setCategoryId}
+        />
+      )}
+      {size && renderList(size.width)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  browser: { flex: 1, gap: 10 },
+  chipScroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PAGE_MARGIN },
+  chips: { gap: GAP, paddingHorizontal: PAGE_MARGIN },
+  heading: { paddingLeft: 6, paddingTop: 4, paddingBottom: GAP },
+  row: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },
+});
