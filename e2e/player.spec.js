@@ -1,6 +1,5 @@
 import { expect, test } from './support';
 import {
-  assignActivity,
   createPlayer,
   MATCH_ACTIVITY,
   openAssignedActivity,
@@ -85,26 +84,22 @@ test('acceptance check 7: 8 independent trials out of 10 raise the level of the 
   ).toEqual([{ level: 1 }, { level: 1 }, { level: 2 }]);
 });
 
-test('homework played offline survives a restart, and each trial reaches the server once', async ({
-  api,
-  center,
+test("a seeded student's homework, played offline, survives a restart and reaches the server once", async ({
+  createCenter,
   device,
   queryDatabase,
 }) => {
-  await assignActivity(api, center, {
-    activityId: MATCH_ACTIVITY.id,
-    isHomework: true,
-  });
+  const center = await createCenter({ hasPlan: true });
+  const homework = device.getButton(/모두 몇 개일까요, 숙제/);
   await device.signIn(center.student);
-  await expect(device.getButton(/같은 그림 찾기, 숙제/)).toBeVisible();
-  const player = createPlayer(device);
+  await expect(homework).toBeVisible();
 
   await device.setOffline(true);
-  await device.selectTarget(CARD_LABEL);
-  await player.finishRun(player.answerCorrectly);
-  await expect(device.getButton(STAMPED_CARD_LABEL)).toBeVisible();
+  await device.selectTarget(homework);
+  await createPlayer(device).finishRun();
+  await expect(homework).toHaveAccessibleName(/도장 받았어요/);
   await device.restart();
-  await expect(device.getButton(STAMPED_CARD_LABEL)).toBeVisible();
+  await expect(homework).toHaveAccessibleName(/도장 받았어요/);
   await pollTrials({ queryDatabase, center }, 'item_index').toEqual([]);
   await device.setOffline(false);
 

@@ -17,7 +17,7 @@ import {
 import { selectSettings } from './settings';
 
 /** Exceeds the evaluation window, which skips trials with missing audio. */
-const TRIAL_QUERY_LIMIT = 100;
+const TRIAL_QUERY_LIMIT = 40;
 const RUN_QUERY_LIMIT = 10;
 
 const getTimestamp = clock => new Date(clock.now()).toISOString();
@@ -66,6 +66,7 @@ function updateLevel(progress) {
       type: 'trials',
       studentId,
       activityId,
+      from: progress.levelChangedAt,
       limit: TRIAL_QUERY_LIMIT,
     });
     const hasPulledHistory = sync.hasPulledHistory(studentId);

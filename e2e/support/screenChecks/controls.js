@@ -1,5 +1,5 @@
 /** Runs in the page. Finds controls that are too small, off the screen or have no label. */
-export function findControlProblems(elements, minTargetSize) {
+export function findControlProblems(elements, targetSizes) {
   const selector =
     'button, input, select, textarea, [role=button], [role=checkbox], [role=link], [role=radio], [role=slider], [role=switch], [role=tab]';
 
@@ -25,6 +25,10 @@ export function findControlProblems(elements, minTargetSize) {
     const target = control.closest('label') ?? control;
     const { left, top, right, bottom, width, height } =
       target.getBoundingClientRect();
+    // A toolbar is the adult's part of a child screen.
+    const minTargetSize = control.closest('[role=toolbar]')
+      ? targetSizes.toolbar
+      : targetSizes.screen;
     const { scrollHeight } = document.documentElement;
     const isOffScreen =
       left < -1 ||

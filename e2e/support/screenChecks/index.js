@@ -14,10 +14,10 @@ export async function findScreenProblems(
   { isChildScreen = false, isHighContrast = false } = {},
 ) {
   const elements = await page.evaluateHandle(listUncoveredElements);
-  const controlProblems = await elements.evaluate(
-    findControlProblems,
-    isChildScreen ? CHILD_TARGET_SIZE : ADULT_TARGET_SIZE,
-  );
+  const controlProblems = await elements.evaluate(findControlProblems, {
+    screen: isChildScreen ? CHILD_TARGET_SIZE : ADULT_TARGET_SIZE,
+    toolbar: ADULT_TARGET_SIZE,
+  });
   const texts = await elements.evaluate(measureTexts);
   await elements.dispose();
   return [

@@ -19,6 +19,8 @@ import StampScene from './components/StampScene';
 const RETURN_DELAY_MS = 6000;
 const MAX_SCENE_SIZE = 520;
 const COLUMN_WIDTH = 312;
+const TITLE_SIZE_RATIO = 0.1;
+const MIN_TITLE_SIZE = 34;
 
 /** The stamp after a finished run. It returns to Today by itself. */
 export default function CelebrationScreen({ navigation }) {
@@ -74,6 +76,7 @@ export default function CelebrationScreen({ navigation }) {
           <Text
             role="heading"
             variant="childDisplay"
+            size={Math.max(sceneSize * TITLE_SIZE_RATIO, MIN_TITLE_SIZE)}
             numberOfLines={1}
             fitWidth={COLUMN_WIDTH}
           >

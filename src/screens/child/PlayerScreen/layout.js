@@ -7,12 +7,16 @@ export const CARD_GAP = 8;
 const MAX_CHOICE_HEIGHT = 280;
 /** A tile may be this much wider or taller than its visual's own proportions. */
 const MAX_TILE_STRETCH = 1.25;
+/** In a grid of several rows, larger tiles than this keep their proportions. */
+const MAX_STRETCHED_SIZE = 130;
 /** One row is easiest to compare, so it wins unless another grid is this much larger. */
 const SINGLE_ROW_BIAS = 1.1;
 const PAIR_ROW_BIAS = 1.6;
 const MIN_SIDE_BY_SIDE_RATIO = 2;
 const MAX_CARD_WIDTH = 760;
 const MAX_ICON_SIZE = 104;
+/** A sample at least this high stays centred, so that it favours no choice below it. */
+const MIN_CENTERED_SAMPLE_HEIGHT = 120;
 
 const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
@@ -30,10 +34,14 @@ export function getChoiceLayout({ count, aspectRatio, width, height }) {
       cellWidth / aspectRatio,
       MAX_CHOICE_HEIGHT,
     );
-    const stretchedSize = Math.max(size * MAX_TILE_STRETCH, CHILD_TARGET_SIZE);
+    const stretchedSize = clamp(
+      size * MAX_TILE_STRETCH,
+      CHILD_TARGET_SIZE,
+      MAX_CHOICE_HEIGHT,
+    );
     const tileHeight = Math.min(
       cellHeight,
-      rowCount === 1 ? stretchedSize : Math.max(size, CHILD_TARGET_SIZE),
+      size < MAX_STRETCHED_SIZE || rowCount === 1 ? stretchedSize : size,
     );
     const isLargeEnough = Math.min(cellWidth, cellHeight) >= CHILD_TARGET_SIZE;
     return {
@@ -57,7 +65,9 @@ export function getStageLayout({ width, height, hasSample, isEnlarged }) {
       cardSize: { width: Math.round(width * 0.38), height },
     };
   }
-  const heightRatio = (hasSample ? 0.37 : 0.24) + (isEnlarged ? 0.06 : 0);
+  const sampleRatio = width > height ? 0.44 : 0.37;
+  const heightRatio =
+    (hasSample ? sampleRatio : 0.24) + (isEnlarged ? 0.06 : 0);
   return {
     isSideBySide: false,
     cardSize: {
@@ -70,7 +80,7 @@ export function getStageLayout({ width, height, hasSample, isEnlarged }) {
 }
 
 /**
- * Puts the picture above the text or beside it, whichever makes it larger. `aspectRatio` is null
+ * Puts the picture above the text, or beside it on a card that is too low. `aspectRatio` is null
  * for the icon of a card with no sample, which leaves most of the room to the text.
  */
 export function getCardLayout({ width, height, aspectRatio, textScale }) {
@@ -101,7 +111,10 @@ export function getCardLayout({ width, height, aspectRatio, textScale }) {
     maxHeight,
   );
 
-  if (stackedHeight > inlineHeight) {
+  if (
+    stackedHeight > inlineHeight ||
+    (!isIcon && stackedHeight >= MIN_CENTERED_SAMPLE_HEIGHT)
+  ) {
     return {
       isStacked: true,
       pictureSize: { width: stackedHeight * ratio, height: stackedHeight },

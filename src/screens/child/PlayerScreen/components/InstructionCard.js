@@ -15,6 +15,7 @@ const NO_VOICE_FACTOR = 1.4;
 /** A card at least this wide is on a tablet, where its text starts larger. */
 const WIDE_CARD_WIDTH = 600;
 const WIDE_CARD_FACTOR = 1.35;
+const WIDE_TEXT_MARGIN = 16;
 
 /** The question: `sample`, or else `pictureId`, with its text and the replay button. `style` sizes it. */
 export default function InstructionCard({
@@ -58,8 +59,9 @@ export default function InstructionCard({
   }
 
   function renderContent() {
-    const factor =
-      voiceFactor * (size.width >= WIDE_CARD_WIDTH ? WIDE_CARD_FACTOR : 1);
+    const isWide = size.width >= WIDE_CARD_WIDTH;
+    const factor = voiceFactor * (isWide ? WIDE_CARD_FACTOR : 1);
+    const textMargin = isWide ? WIDE_TEXT_MARGIN : 0;
     const { isStacked, pictureSize, textSize } = getCardLayout({
       ...size,
       aspectRatio: sample?.aspectRatio ?? null,
@@ -71,7 +73,7 @@ export default function InstructionCard({
         <View
           style={[
             styles.textRow,
-            isStacked ? styles.stackedTextRow : styles.inlineTextRow,
+            isStacked ? styles.stackedTextRow : styles.shrinking,
           ]}
         >
           <Text
@@ -79,9 +81,9 @@ export default function InstructionCard({
             variant="childTitle"
             size={FONT_SIZE * factor}
             align="center"
-            fitWidth={textSize.width}
+            fitWidth={textSize.width - 2 * textMargin}
             fitHeight={textSize.height}
-            style={isStacked ? styles.stackedText : styles.inlineText}
+            style={[styles.shrinking, { marginHorizontal: textMargin }]}
           >
             {text}
           </Text>
@@ -126,7 +128,5 @@ const createStyles = ({ colors, surface }) =>
       gap: CARD_GAP,
     },
     stackedTextRow: { alignSelf: 'stretch' },
-    inlineTextRow: { flex: 1 },
-    stackedText: { flexShrink: 1 },
-    inlineText: { flex: 1 },
+    shrinking: { flexShrink: 1 },
   });
