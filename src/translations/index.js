@@ -1,8 +1,10 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import { createInstance } from 'i18next';
+import assign from './ko/assign';
 import center from './ko/center';
 import common from './ko/common';
+import customActivity from './ko/customActivity';
 import day from './ko/day';
 import device from './ko/device';
 import gate from './ko/gate';
@@ -11,13 +13,17 @@ import media from './ko/media';
 import player from './ko/player';
 import openEnded from './ko/openEnded';
 import print from './ko/print';
+import session from './ko/session';
 import signIn from './ko/signIn';
 import talk from './ko/talk';
+import teacher from './ko/teacher';
 import today from './ko/today';
 
 const translation = {
+  assign,
   center,
   common,
+  customActivity,
   day,
   device,
   gate,
@@ -26,8 +32,10 @@ const translation = {
   player,
   openEnded,
   print,
+  session,
   signIn,
   talk,
+  teacher,
   today,
 };
 

@@ -6,6 +6,7 @@ import home from './home';
 import player from './player';
 import print from './print';
 import talk from './talk';
+import teacher from './teacher';
 
 export const CHILD_SCREENS = {
   ...home,
@@ -23,5 +24,6 @@ export const ENTRY_SCREENS = {
 export const ADULT_SCREENS = {
   ...center,
   ...guardian,
+  ...teacher,
   ...print,
 };
