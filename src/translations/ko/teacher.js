@@ -30,6 +30,7 @@ export default {
     playedEarlier: '{{dayCount}}일 전에 마지막으로 했어요',
     noRuns: '아직 활동 기록이 없어요',
   },
+  areas: '영역',
   deletedActivity: '지운 활동',
   switchStudent: '학생 바꾸기',
   activeStudent: '지금은 {{student}} 화면이에요',
