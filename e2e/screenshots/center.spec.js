@@ -11,10 +11,19 @@ import {
   submitSignIn,
 } from '../support/center';
 
+// No child's settings apply on these screens.
+const STANDARD_PALETTE = { isHighContrast: false };
 const A4_VIEWPORT = { width: 703, height: 1032 };
 
 // The contrast check adds an inline style sheet, which the pages' policy would block.
 test.use({ bypassCSP: true });
+
+// The pages follow the browser's text size, so the large-text project sets that.
+test.beforeEach(async ({ page, studentSettings }) => {
+  const session = await page.context().newCDPSession(page);
+  const standard = (16 * (studentSettings?.textScale ?? 100)) / 100;
+  await session.send('Page.setFontSizes', { fontSizes: { standard } });
+});
 
 /** Returns helpers for a browser page on the center's site. */
 function createSite(page, captureScreen) {
@@ -23,9 +32,7 @@ function createSite(page, captureScreen) {
       await expect(
         page.getByRole('heading', { name: heading, level: 1 }),
       ).toBeVisible();
-      await captureScreen({ page }, `center-${name}`, {
-        isHighContrast: false,
-      });
+      await captureScreen({ page }, `center-${name}`, STANDARD_PALETTE);
     },
     openLink: name => page.getByRole('link', { name }).first().click(),
     submitForm: name => page.getByRole('button', { name, exact: true }).click(),
@@ -36,13 +43,13 @@ test('center sign-in in the app', async ({ device, captureScreen }) => {
   await device.setOffline(true);
   await device.getButton('센터 계정으로 로그인').tap();
   await expect(device.getButton('다시 시도')).toBeVisible();
-  await captureScreen(device, 'center-app-offline');
+  await captureScreen(device, 'center-app-offline', STANDARD_PALETTE);
 
   await device.setOffline(false);
   await device.getButton('다시 시도').tap();
   await expect(getCenterFrame(device).getByLabel('이메일')).toBeVisible();
   await expect(device.page.getByText('불러오는 중')).toBeHidden();
-  await captureScreen(device, 'center-app-sign-in');
+  await captureScreen(device, 'center-app-sign-in', STANDARD_PALETTE);
 });
 
 test('center sign-in and password reset', async ({
@@ -127,7 +134,5 @@ test('center code cards', async ({ page, center, captureScreen }) => {
   await capture('code-cards', '코드를 발급했어요');
   await page.emulateMedia({ media: 'print' });
   await page.setViewportSize(A4_VIEWPORT);
-  await captureScreen({ page }, 'center-code-cards-print', {
-    isHighContrast: false,
-  });
+  await captureScreen({ page }, 'center-code-cards-print', STANDARD_PALETTE);
 });

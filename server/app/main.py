@@ -13,9 +13,7 @@ from app.database import create_database_engine, create_session_factory
 from app.errors import register_error_handlers
 from app.jobs.queue import CeleryJobQueue, JobQueue
 from app.live_updates.listener import ChangeListener
-
-# Routes that accept more set their own limit.
-DEFAULT_MAX_BODY_BYTES = 64 * 1024
+from app.serving import FASTAPI_OPTIONS
 
 
 def create_app(settings: Settings | None = None, job_queue: JobQueue | None = None) -> FastAPI:
@@ -32,12 +30,7 @@ def create_app(settings: Settings | None = None, job_queue: JobQueue | None = No
         await asyncio.wait([listener_task])
         engine.dispose()
 
-    app = FastAPI(
-        lifespan=manage_lifespan,
-        max_body_size=DEFAULT_MAX_BODY_BYTES,
-        openapi_url=None,
-        telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
-    )
+    app = FastAPI(lifespan=manage_lifespan, **FASTAPI_OPTIONS)
     app.state.settings = settings
     app.state.session_factory = create_session_factory(engine)
     app.state.job_queue = job_queue or CeleryJobQueue(settings)
@@ -47,5 +40,5 @@ def create_app(settings: Settings | None = None, job_queue: JobQueue | None = No
     app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=settings.trusted_proxies)
     register_error_handlers(app)
     app.include_router(api.router)
-    mount_center_site(app, DEFAULT_MAX_BODY_BYTES)
+    mount_center_site(app)
     return app

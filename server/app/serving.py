@@ -1,5 +1,12 @@
 from typing import Any
 
+FASTAPI_OPTIONS: dict[str, Any] = {
+    # Routes that accept more set their own limit.
+    "max_body_size": 64 * 1024,
+    "openapi_url": None,
+    "telemetry": {"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
+}
+
 UVICORN_OPTIONS: dict[str, Any] = {
     # Request URLs can hold single-use tokens.
     "access_log": False,

@@ -15,6 +15,7 @@ from app.centers.pages import PATH_PREFIX, Pages, redirect_to_page
 from app.centers.routes import codes, invitations, password_resets, profiles, sign_in
 from app.centers.security import build_security_headers, verify_csrf_token
 from app.errors import ApiError, InvalidRequestError, NotFoundError, convert_database_error
+from app.serving import FASTAPI_OPTIONS
 
 
 def convert_error(error: Exception) -> ApiError:
@@ -33,13 +34,8 @@ def convert_error(error: Exception) -> ApiError:
             return convert_database_error(error)
 
 
-def mount_center_site(app: FastAPI, max_body_size: int) -> None:
-    site = FastAPI(
-        dependencies=[Depends(verify_csrf_token)],
-        max_body_size=max_body_size,
-        openapi_url=None,
-        telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
-    )
+def mount_center_site(app: FastAPI) -> None:
+    site = FastAPI(dependencies=[Depends(verify_csrf_token)], **FASTAPI_OPTIONS)
     site.state = app.state
     security_headers = build_security_headers(app.state.settings)
 

@@ -189,7 +189,7 @@ button:active,
   position: relative;
 }
 .password input {
-  padding-right: 64px;
+  padding-right: 4rem;
 }
 .password button {
   position: absolute;

@@ -32,7 +32,7 @@
   border: 1.5px solid var(--primary);
   border-radius: 10px;
   background: var(--primary-soft);
-  font-size: 1.5rem;
+  font-size: 24px;
   font-weight: 700;
   text-align: center;
 }
@@ -47,6 +47,9 @@
 
 /* Five rows take 257 mm of the 273 mm printable height, so no blank page follows. */
 @media print {
+  html {
+    font-size: 12pt;
+  }
   body {
     background: none;
     print-color-adjust: exact;

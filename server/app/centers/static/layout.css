@@ -78,6 +78,7 @@ main.column {
 }
 .masthead-content {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 10px;
 }
@@ -87,7 +88,7 @@ main.column {
 }
 .masthead p {
   display: flex;
-  flex: 1;
+  flex: 1 1 8rem;
   flex-direction: column;
   min-width: 0;
 }
@@ -139,6 +140,7 @@ main.column {
 
 .heading {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 12px;
@@ -176,6 +178,10 @@ main.column {
   transform: rotate(45deg);
 }
 
+/* Keeps a focused control clear of the sticky button. */
+html:has(.actions) {
+  scroll-padding-bottom: 96px;
+}
 .actions {
   position: sticky;
   bottom: 0;

@@ -23,5 +23,5 @@
   </li>
   {% endfor %}
 </ul>
-<div class="actions actions-static"><a class="button button-outline" href="/center/{{ cards[0].profile.role }}s">다 적었어요</a></div>
+<div class="actions actions-static"><a class="button button-outline" href="/center/{{ cards[0].profile.role }}s">목록으로</a></div>
 {% endblock %}
