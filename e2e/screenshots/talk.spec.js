@@ -46,7 +46,7 @@ test('safety cards', async ({ device, center, captureScreen }) => {
   await device.selectTarget(/잃었어요/);
   await captureScreen(device, 'safety-card', CHILD_SCREEN);
   await device.selectTarget('돌아가기');
-  await device.selectTarget('아파요');
+  await device.selectTarget('다쳤어요');
   await device.selectTarget('배');
   await captureScreen(device, 'safety-card-hurt', CHILD_SCREEN);
 });

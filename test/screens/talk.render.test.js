@@ -150,7 +150,7 @@ describe('safety cards', () => {
   });
 
   it('speaks the body part that hurts', async () => {
-    expect(await getLastSpokenAfter(['안전', '아파요', '배'])).toBe(
+    expect(await getLastSpokenAfter(['안전', '다쳤어요', '배'])).toBe(
       '배가 아파요.',
     );
   });

@@ -9,6 +9,7 @@ import Text from '../Text';
 const BORDER_WIDTH = 2;
 /** From this ratio of width to height, the label stands beside the picture. */
 const ROW_ASPECT_RATIO = 2;
+const LARGE_TILE_SIZE = 100;
 
 /**
  * A word on a board. Its cell never grows, so its label stops at the cell's width.
@@ -32,7 +33,12 @@ function BoardTile({
     ? { width: Math.round(innerWidth * 0.56), height: innerHeight }
     : {
         width: innerWidth,
-        height: Math.round(Math.min(26 * textScale, innerHeight * 0.34)),
+        height: Math.round(
+          Math.min(
+            Math.max(26 * textScale, innerHeight * 0.2),
+            innerHeight * 0.34,
+          ),
+        ),
       };
   const pictureSize = isRow
     ? Math.min(innerHeight, innerWidth - labelBox.width) - 4
@@ -57,7 +63,7 @@ function BoardTile({
       <View style={[styles.label, labelBox, { backgroundColor: tint }]}>
         <Text
           variant="label"
-          size={isRow && height > 70 ? 22 : 14}
+          size={Math.min(width, height) > LARGE_TILE_SIZE ? 20 : 14}
           align="center"
           numberOfLines={2}
           fitWidth={labelBox.width - 2}

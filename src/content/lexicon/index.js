@@ -29,7 +29,7 @@ function createSubcategories({ id: categoryId, frequentIds, subcategories }) {
   const frequent = {
     id: `frequent_${categoryId}`,
     label: '자주 써요',
-    pictureId: 'star',
+    pictureId: 'red_heart',
     lexemeIds: frequentIds,
   };
   return [frequent, ...topics];

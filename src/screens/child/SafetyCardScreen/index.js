@@ -72,7 +72,7 @@ export default function SafetyCardScreen({ route }) {
         <View style={[styles.centered, textBox]}>
           <Text
             variant="display"
-            size={42}
+            size={52}
             align="center"
             fitWidth={textBox.width}
             fitHeight={textBox.height}

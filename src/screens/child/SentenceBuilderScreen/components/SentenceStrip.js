@@ -133,5 +133,5 @@ const createStyles = ({ surface }) =>
     },
     text: { flex: 1, justifyContent: 'center' },
     controls: { flexDirection: 'row', gap: 5 },
-    speak: { flex: 1 },
+    speak: { flex: 1, maxWidth: 420 },
   });

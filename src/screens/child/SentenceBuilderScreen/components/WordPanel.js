@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import BoardGrid, { BOARD_GAP } from '../../../../components/child/BoardGrid';
 import PillButton from '../../../../components/child/PillButton';
 import RoundButton from '../../../../components/child/RoundButton';
@@ -11,16 +11,15 @@ import { useServices } from '../../../../hooks/useServices';
 import { CHILD_TARGET_SIZE } from '../../../../theme';
 
 const WIDE_WIDTH = 640;
+const TALL_HEIGHT = 740;
 const PAGER_HEIGHT = CHILD_TARGET_SIZE + BOARD_GAP;
 
-/** The grid depends on the screen alone, so that a word is always found at the same position. */
+/** The grid depends on the window alone, so that a word is always found at the same position. */
 function getGridShape({ width, height }) {
-  const isWide = width >= WIDE_WIDTH;
-  const preferredRowHeight = isWide ? 120 : 84;
-  return {
-    columnCount: isWide ? 8 : 4,
-    rowCount: Math.max(2, Math.floor(height / preferredRowHeight)),
-  };
+  if (width >= WIDE_WIDTH && height >= TALL_HEIGHT) {
+    return { columnCount: 6, rowCount: width > height ? 2 : 4 };
+  }
+  return { columnCount: 4, rowCount: height >= TALL_HEIGHT ? 3 : 2 };
 }
 
 function WordPages({ board, categoryId, size, onSelect }) {
@@ -29,7 +28,7 @@ function WordPages({ board, categoryId, size, onSelect }) {
   const [turnedPageIndex, setPageIndex] = useState(0);
   const [isPickingSubcategory, setPickingSubcategory] = useState(false);
   const gridSize = { width: size.width, height: size.height - PAGER_HEIGHT };
-  const shape = getGridShape(gridSize);
+  const shape = getGridShape(useWindowDimensions());
   const subcategories = board.listSubcategories(categoryId);
   const pages = paginateSubcategories(
     subcategories,
