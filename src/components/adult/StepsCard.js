@@ -10,7 +10,7 @@ export default function StepsCard({ title, steps }) {
   return (
     <Card title={title}>
       {steps.map((step, index) => (
-        <View key={step} style={styles.step}>
+        <View key={index} style={styles.step}>
           <View style={styles.number}>
             <Text variant="label" color="onPrimary" maxScale={1.2}>
               {index + 1}

@@ -41,8 +41,8 @@ function Paper({ html }) {
   );
 }
 
-/** Shows the A4 page of a `usePrint` state. */
-export default function PagePreview({ status, printDocument, retry }) {
+/** Shows the A4 page of a `usePrint` state. `action` stands beside its heading. */
+export default function PagePreview({ status, printDocument, retry, action }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   if (status === 'failed') {
@@ -62,23 +62,33 @@ export default function PagePreview({ status, printDocument, retry }) {
       {printDocument?.hasMissingPhoto && (
         <Notice tone="warning" message={t('print.missingPhoto')} />
       )}
+      <View style={styles.heading}>
+        <Text role="heading" variant="label" size={15} color="textSecondary">
+          {t('print.paperSize')}
+        </Text>
+        {action}
+      </View>
       <Paper html={printDocument?.html} />
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('print.paperSize')}
-      </Text>
     </View>
   );
 }
 
 const createStyles = ({ surface }) =>
   StyleSheet.create({
-    preview: { gap: 8 },
-    paper: {
+    preview: {
       width: '100%',
       maxWidth: MAX_PAPER_WIDTH,
       alignSelf: 'center',
-      ...surface,
+      gap: 8,
     },
+    heading: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      paddingLeft: 6,
+    },
+    paper: surface,
     page: {
       aspectRatio: PAPER_SIZE.width / PAPER_SIZE.height,
       overflow: 'hidden',

@@ -12,6 +12,7 @@ import PrintActions from './PrintActions';
 export default function PrintScreen({
   page,
   emptyState,
+  previewAction,
   children,
   ...screenProps
 }) {
@@ -23,7 +24,11 @@ export default function PrintScreen({
       <View style={[styles.column, isWide && styles.columns]}>
         {children ? <View style={columnStyle}>{children}</View> : null}
         <View style={columnStyle}>
-          {page ? <PagePreview {...printState} /> : emptyState}
+          {page ? (
+            <PagePreview {...printState} action={previewAction} />
+          ) : (
+            emptyState
+          )}
         </View>
       </View>
     </AdultScreen>

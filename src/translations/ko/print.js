@@ -1,6 +1,6 @@
 export default {
   preview: '인쇄 미리 보기',
-  paperSize: 'A4 세로 한 장',
+  paperSize: '미리 보기 · A4 한 장',
   actions: { printHtml: '인쇄하기', sharePdf: 'PDF 공유' },
   failures: {
     printHtml:
@@ -13,4 +13,95 @@ export default {
   },
   missingPhoto:
     '아직 이 기기로 받지 못한 사진은 빈칸으로 인쇄돼요. 인터넷에 연결한 뒤 다시 열어 주세요.',
+  level: '{{level}}단계',
+  catalog: {
+    search: '활동 찾기',
+    allAreas: '전체',
+    noResults: '찾는 활동이 없어요',
+    noResultsMessage: '다른 낱말로 찾거나 전체 활동을 둘러보세요.',
+    reset: '전체 활동 보기',
+    missing: '이 활동을 찾을 수 없어요',
+    missingMessage: '지워진 활동일 수 있어요. 목록에서 다시 골라 주세요.',
+  },
+  worksheets: {
+    title: '학습지',
+    studentTitle: '{{student}} 학습지',
+    note: '소리를 듣거나 그림을 기억하는 활동과 자유 놀이는 앱에서만 할 수 있어요.',
+    level: '단계',
+    shuffle: '다른 문제',
+  },
+  worksheetPage: {
+    subtitle: '{{area}} · {{level}}단계',
+    fileName: '학습지 {{title}} {{level}}단계',
+    directions: '알맞은 것에 동그라미 해요',
+    adultNote: '번호 옆의 글은 어른이 읽어 주세요. 손으로 짚어 답해도 돼요.',
+    noisyAdultNote: '음악을 작게 틀어 놓고, 번호 옆의 글을 읽어 주세요.',
+    independent: '스스로',
+    assisted: '도움',
+    month: '월',
+    day: '일',
+    stamp: '도장',
+    answerKey: '정답(왼쪽 위부터): {{answers}}',
+    answer: '{{number}}번 {{ordinal}}',
+    ordinals: ['첫째', '둘째', '셋째', '넷째', '다섯째'],
+  },
+  guide: {
+    title: '지도안',
+    subtitle: '{{area}} 지도안',
+    fileName: '지도안 {{title}}',
+    footnote:
+      '답은 언제나 아이가 골라요. 도움은 가장 약한 것부터 한 단계씩 주세요.',
+    scored: '스스로 성공한 비율에 따라 단계가 바뀌어요',
+    openEnded: '정답이 없는 활동이에요. 단계는 어른이 정해요',
+    sections: {
+      goal: '목표',
+      levels: '단계별 내용',
+      script: '이렇게 말해 주세요',
+      fading: '도움 줄여 가기',
+      followUp: '생활에서 이어 가기',
+      links: '함께 쓰는 자료',
+      notes: '관찰한 것',
+    },
+    promptLevels: ['도움 없이', '도움 1단계', '도움 2단계', '도움 3단계'],
+    appPrompts: [
+      '앱이 문제를 들려줘요',
+      '앱이 천천히 다시 들려줘요',
+      '손 그림이 답을 가리켜요',
+      '앱이 답을 말하며 보여 줘요',
+    ],
+    print: '지도안 인쇄',
+    worksheet: '학습지 만들기',
+    worksheetHint: '같은 문제를 종이로 풀어요.',
+    task: '{{task}} 순서 열기',
+    taskHint: '어른 메뉴를 닫고 아이 화면에서 열어요.',
+  },
+  board: {
+    title: '의사소통판 인쇄',
+    source: '어떤 판을 만들까요?',
+    sources: { quick: '빠른 말', category: '주제별', chosen: '고른 낱말' },
+    sourceHints: {
+      quick: '앱과 같은 자리에 인쇄돼요. 숨긴 카드는 빈칸으로 남아요.',
+      category: '주제와 묶음을 고르면 그 낱말이 한 장에 담겨요.',
+      chosen: '고른 낱말은 저장되어 다음에도 그대로 인쇄할 수 있어요.',
+    },
+    category: '주제',
+    subcategory: '묶음',
+    wholeCategory: '모두',
+    essentialRow: '꼭 필요한 말 넣기',
+    essentialRowHint: '맨 윗줄에 도와주세요, 그만, 네, 아니요 등을 넣어요.',
+    smallTiles:
+      '낱말이 {{count}}개라 그림이 작아요. 묶음을 하나 고르면 크게 인쇄돼요.',
+    noWords: '인쇄할 낱말이 없어요',
+    noWordsMessages: {
+      category: '이 묶음의 낱말을 모두 숨겼어요. 다른 묶음을 골라 주세요.',
+      chosen: '간식 시간, 목욕처럼 한 상황에서 쓸 낱말을 골라 보세요.',
+    },
+  },
+  boardPage: {
+    titles: { quick: '빠른 말', chosen: '나의 의사소통판' },
+    subtitle: '그림을 가리켜서 말해요',
+    footnote:
+      '아이가 가리킨 그림을 소리 내어 읽고 대답해 주세요. 어른도 그림을 짚으며 말하면 좋아요.',
+    fileName: '의사소통판 {{title}}',
+  },
 };

@@ -6,16 +6,17 @@ import { FONTS, RADII } from '../../../theme';
 import Icon from '../../Icon';
 import IconButton from '../IconButton';
 
-export default function SearchField({ value, onChange }) {
+export default function SearchField({ label, value, onChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const name = label ?? t('media.library.search');
   return (
     <View style={styles.field}>
       <Icon name="search" size={20} color="textSecondary" />
       <TextInput
-        aria-label={t('media.library.search')}
-        placeholder={t('media.library.search')}
+        aria-label={name}
+        placeholder={name}
         placeholderTextColor={colors.textSecondary}
         allowFontScaling={false}
         autoCorrect={false}

@@ -1,0 +1,16 @@
+import { getArea } from '../../content/areas';
+import { STANDARD_COLORS as COLORS } from '../../theme';
+import { html } from '../html';
+import { renderVisual } from '../visuals';
+
+export function getActivityTint(activity) {
+  return COLORS.tints[getArea(activity.area).tint];
+}
+
+/** Returns the cover of `activity` as a page's `icon`. */
+export function renderActivityIcon(activity) {
+  const style = `padding:5px;border-radius:16px;background:${getActivityTint(activity)}`;
+  return html`<div style="${style}">
+    ${renderVisual(activity.cover, { width: 46, height: 46 })}
+  </div>`;
+}
