@@ -12,6 +12,7 @@ export const ROUTES = {
   sentenceBuilder: 'SentenceBuilder',
   savedSentences: 'SavedSentences',
   scenes: 'Scenes',
+  scene: 'Scene',
   safetyCards: 'SafetyCards',
   safetyCard: 'SafetyCard',
 
@@ -33,7 +34,9 @@ export const ROUTES = {
   credits: 'Credits',
   consent: 'Consent',
   tileList: 'TileList',
+  tileEditor: 'TileEditor',
   sceneList: 'SceneList',
+  sceneEditor: 'SceneEditor',
   boardPrint: 'BoardPrint',
   dayEditor: 'DayEditor',
   dayTaskEditor: 'DayTaskEditor',

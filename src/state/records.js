@@ -66,6 +66,14 @@ export function selectRecord(
   return selectRecordsById(state, type, studentId)[id];
 }
 
+/** The `order` that puts a new record of `type` last. */
+export function selectNextOrder(state, type, studentId) {
+  const orders = selectRecords(state, type, studentId).map(
+    ({ order }) => order,
+  );
+  return Math.max(-1, ...orders) + 1;
+}
+
 function assertValidChange({ type, record }) {
   if (!RECORD_TYPES.includes(type) || !record.id) {
     throw new TypeError(

@@ -5,6 +5,7 @@ import assign from './ko/assign';
 import center from './ko/center';
 import common from './ko/common';
 import customActivity from './ko/customActivity';
+import consent from './ko/consent';
 import day from './ko/day';
 import device from './ko/device';
 import gate from './ko/gate';
@@ -14,9 +15,11 @@ import player from './ko/player';
 import openEnded from './ko/openEnded';
 import print from './ko/print';
 import session from './ko/session';
+import scenes from './ko/scenes';
 import signIn from './ko/signIn';
 import talk from './ko/talk';
 import teacher from './ko/teacher';
+import tiles from './ko/tiles';
 import today from './ko/today';
 
 const translation = {
@@ -24,6 +27,7 @@ const translation = {
   center,
   common,
   customActivity,
+  consent,
   day,
   device,
   gate,
@@ -33,9 +37,11 @@ const translation = {
   openEnded,
   print,
   session,
+  scenes,
   signIn,
   talk,
   teacher,
+  tiles,
   today,
 };
 

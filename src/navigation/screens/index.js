@@ -3,8 +3,10 @@ import center from './center';
 import day from './day';
 import guardian from './guardian';
 import home from './home';
+import media from './media';
 import player from './player';
 import print from './print';
+import scenes from './scenes';
 import talk from './talk';
 import teacher from './teacher';
 
@@ -12,6 +14,7 @@ export const CHILD_SCREENS = {
   ...home,
   ...player,
   ...talk,
+  ...scenes,
   ...day,
 };
 
@@ -24,6 +27,7 @@ export const ENTRY_SCREENS = {
 export const ADULT_SCREENS = {
   ...center,
   ...guardian,
+  ...media,
   ...teacher,
   ...print,
 };

@@ -30,6 +30,8 @@ export default {
     play: '들어 보기',
     delete: '녹음 지우기',
   },
+  deleteTitle: '지울까요?',
+  deleted: '지웠어요.',
   statuses: {
     waiting: '올리기 대기 중',
     missing: '내려받는 중',

@@ -71,7 +71,9 @@ export default function LibraryBrowser({
   const { textScale } = useTheme();
   const [size, layoutProps] = useLayoutSize();
   const [query, setQuery] = useState('');
-  const [categoryId, setCategoryId] = useState(categories[0].id);
+  const [categoryId, setCategoryId] = useState(null);
+  const category =
+    categories.find(({ id }) => id === categoryId) ?? categories[0];
   const isSearching = !isBlankQuery(query);
   const sections = useMemo(
     () =>
@@ -82,8 +84,8 @@ export default function LibraryBrowser({
               entries: searchEntries(listEntries(categories), query),
             },
           ]
-        : categories.find(({ id }) => id === categoryId).sections,
-    [categories, categoryId, isSearching, query],
+        : category.sections,
+    [categories, category, isSearching, query],
   );
 
   function renderList(width) {
@@ -121,7 +123,7 @@ export default function LibraryBrowser({
     return (
       <FlatList
         // A new key resets the scroll offset.
-        key={isSearching ? query : categoryId}
+        key={isSearching ? query : category.id}
         data={createRows(sections, columnCount)}
         renderItem={renderRow}
         initialNumToRender={7}
@@ -144,7 +146,7 @@ export default function LibraryBrowser({
       {!isSearching && (
         <CategoryChips
           categories={categories}
-          categoryId={categoryId}
+          categoryId={category.id}
           onChange={setCategoryId}
         />
       )}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { leaveAfterSave } from './DiscardGuard';
+import { showToast } from './Toast';
+
+/** Returns `saveWithToast(thunk, message)`, which shows `message`, or that the write failed. */
+export function useSaveWithToast() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  return async (thunk, message) => {
+    const { isStored } = await dispatch(thunk);
+    if (isStored) {
+      showToast(message);
+    } else {
+      showToast(t('common.saveFailed'), 'error');
+    }
+  };
+}
+
+/** `submitForm(thunk, message)` saves and leaves the screen. A write that failed is retried from memory. */
+export function useFormSubmit() {
+  const navigation = useNavigation();
+  const saveWithToast = useSaveWithToast();
+  const [isSubmitting, setSubmitting] = useState(false);
+
+  async function submitForm(thunk, message) {
+    setSubmitting(true);
+    await saveWithToast(thunk, message);
+    leaveAfterSave(navigation);
+  }
+
+  return { submitForm, isSubmitting };
+}
