@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useServices } from './useServices';
 
@@ -12,8 +13,11 @@ export function useHistory(query) {
   const { records, sync } = useServices();
   const queryKey = JSON.stringify(query);
   const [result, setResult] = useState(null);
+  // A covered screen keeps its result, and reads again when it returns.
+  const isFocused = useIsFocused();
 
   useEffect(() => {
+    if (!isFocused) return undefined;
     const currentQuery = JSON.parse(queryKey);
     let isActive = true;
     let isReading = false;
@@ -48,7 +52,7 @@ export function useHistory(query) {
       isActive = false;
       unsubscribe();
     };
-  }, [records, sync, queryKey]);
+  }, [records, sync, queryKey, isFocused]);
 
   return result?.queryKey === queryKey ? result.history : LOADING;
 }

@@ -1,3 +1,4 @@
+import { MIN_WORD_COUNT } from '../../domain/customActivities';
 import { attachCopula, getDisplayForm } from '../../domain/grammar';
 import { isNoun } from '../../domain/grammar/lexemes';
 import { getLexeme } from '../lexicon';
@@ -9,8 +10,6 @@ import {
   formatFindInstruction,
   shuffleOthers,
 } from './options';
-
-const MIN_WORD_COUNT = 2;
 
 /** `similarityOrder` is 1 to offer words of other subcategories first, -1 for the same subcategory, 0 for either. */
 const LEVELS = [

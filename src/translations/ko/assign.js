@@ -4,7 +4,6 @@ export default {
   previousWeek: '지난주 보기',
   nextWeek: '다음 주 보기',
   weekDateFormat: 'M월 D일',
-  thisWeek: '이번 주',
   today: '오늘',
   dayProgress: '{{date}}, 과제 {{totalCount}}개 중 {{doneCount}}개 완료',
   add: '과제 추가',
@@ -16,6 +15,7 @@ export default {
   copyConfirm: '복사하기',
   copied: '과제 {{count}}개를 복사했어요',
   nothingToCopy: '지난주에서 새로 가져올 과제가 없어요',
+  planProgress: '{{totalCount}}개 중 {{doneCount}}개 완료',
   emptyDay: '이날은 과제가 없어요',
   statuses: {
     pending: '시작 전',
@@ -41,10 +41,10 @@ export default {
   summary:
     '학생 {{studentCount}}명 · {{dayCount}}일 · 활동 {{activityCount}}개',
   missing: {
-    students: '학생을 골라 주세요',
+    studentIds: '학생을 골라 주세요',
     dates: '날짜를 골라 주세요',
-    activities: '활동을 골라 주세요',
-    changes: '고른 과제는 이미 나가 있어요',
+    items: '활동을 골라 주세요',
+    changes: '새로 낼 과제가 없어요',
   },
   submit: '과제 {{count}}개 내기',
   submitEmpty: '과제 내기',

@@ -1,13 +1,12 @@
 export default {
   title: '{{student}} 수업',
-  missingTitle: '수업',
   timeFormat: 'A h:mm',
   running: '수업 중 · {{time}}에 시작',
-  elapsed: '수업 시간 {{duration}}',
   duration: '{{time}}부터 {{count}}분',
   unfinished: '{{time}}에 시작 · 끝내지 않은 수업',
   openToday: '아이 화면으로',
-  returnHint: '아이 화면에서 ‘어른’을 누르면 수업으로 돌아와요.',
+  returnHint:
+    '아이 화면에서 돌아올 때는 ‘어른’, ‘수업 이어 하기’를 차례로 눌러요.',
   end: '수업 끝내기',
   endTitle: '수업을 끝낼까요?',
   endMessage: '메모는 끝낸 뒤에도 고칠 수 있어요.',
@@ -17,7 +16,6 @@ export default {
   noActivities: '아이 화면에서 활동을 하면 여기에 모여요.',
   noPastActivities: '이 수업에는 활동 기록이 없어요.',
   runLevel: '{{level}}단계',
-  runProgress: '{{total}}문항 중 {{count}}문항',
   outcomes: {
     independent: '스스로 {{count}}',
     assisted: '도움받아 성공 {{count}}',
@@ -26,11 +24,22 @@ export default {
   notes: '수업 메모',
   notesPlaceholder: '잘된 점, 도움이 된 방법, 다음에 해 볼 것',
   notesHint: '쓰는 대로 저장돼요. 아이의 기기에는 보이지 않아요.',
-  notFound: '이 수업을 찾을 수 없어요',
   loadFailed: '수업 기록을 불러오지 못했어요',
-  listTitle: '{{student}} 지난 수업',
   listLink: '지난 수업 보기',
+  pastTitle: '수업 기록',
+  listStates: {
+    empty: {
+      title: '아직 수업 기록이 없어요',
+      message: '수업을 시작하면 시간과 활동, 메모가 여기에 남아요.',
+    },
+    notPulled: {
+      title: '지난 기록을 아직 받지 못했어요',
+      message: '인터넷에 연결되어 있으면 곧 여기에 나타나요.',
+    },
+    failed: {
+      title: '수업 기록을 불러오지 못했어요',
+      message: '기록은 그대로 있어요. 뒤로 갔다가 다시 열어 주세요.',
+    },
+  },
   showMore: '더 보기',
-  emptyTitle: '아직 수업 기록이 없어요',
-  emptyMessage: '수업을 시작하면 시간과 활동, 메모가 여기에 남아요.',
 };

@@ -1,0 +1,24 @@
+import dayjs from 'dayjs';
+
+export const DAYS_PER_WEEK = 7;
+export const WEEKDAY_COUNT = 5;
+
+/** Dates are local, as YYYY-MM-DD. */
+export function addDays(date, dayCount) {
+  return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
+}
+
+/** Returns the Monday on or before `date`. */
+export function getWeekStart(date) {
+  const daysSinceMonday =
+    (dayjs(date).day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  return addDays(date, -daysSinceMonday);
+}
+
+/** Returns the seven dates of the week of `date`, from Monday. */
+export function listWeekDates(date) {
+  const weekStart = getWeekStart(date);
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+    addDays(weekStart, index),
+  );
+}

@@ -1,0 +1,145 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import ActivityThumbnail from '../../../../components/adult/ActivityThumbnail';
+import AreaChips from '../../../../components/adult/AreaChips';
+import Card from '../../../../components/adult/Card';
+import CheckChip from '../../../../components/adult/CheckChip';
+import ListRow from '../../../../components/adult/ListRow';
+import SectionHeading from '../../../../components/adult/SectionHeading';
+import Icon from '../../../../components/Icon';
+import { ACTIVITIES } from '../../../../content/activities';
+import { AREAS } from '../../../../content/areas';
+import { useCustomActivities } from '../../../../hooks/useCustomActivities';
+import { useTheme } from '../../../../hooks/useTheme';
+import { ROUTES } from '../../../../navigation/routeNames';
+import { selectStudents } from '../../../../state/account';
+
+const CUSTOM_AREA_ID = 'custom';
+
+/** Selects activities in order. `value` is `[{activityId, isHomework}]`. */
+export default function ActivityPicker({ studentIds, value, onChange }) {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const navigation = useNavigation();
+  const students = useSelector(selectStudents);
+  const customActivities = useCustomActivities();
+  const [areaId, setAreaId] = useState(AREAS[0].id);
+  const findItem = ({ id }) => value.find(item => item.activityId === id);
+
+  function describeRecipients(ownerIds) {
+    const labels = students
+      .filter(({ id }) => studentIds.includes(id) && ownerIds.includes(id))
+      .map(student => student.displayLabel);
+    return labels.length > 0
+      ? t('assign.onlyFor', { students: labels.join(', ') })
+      : t('assign.noRecipient');
+  }
+
+  const options = [
+    ...ACTIVITIES.map(activity => ({
+      activity,
+      areaId: activity.area,
+      description: isLargeText ? null : activity.guide.goal,
+    })),
+    ...customActivities.map(custom => ({
+      activity: custom.activity,
+      areaId: CUSTOM_AREA_ID,
+      description: describeRecipients(custom.studentIds),
+    })),
+  ];
+
+  function toggleActivity(activity) {
+    const item = findItem(activity);
+    onChange(
+      item
+        ? value.filter(other => other !== item)
+        : [...value, { activityId: activity.id, isHomework: false }],
+    );
+  }
+
+  const toggleHomework = item =>
+    onChange(
+      value.map(other =>
+        other === item ? { ...item, isHomework: !item.isHomework } : other,
+      ),
+    );
+
+  function renderOption({ activity, description }) {
+    const isChecked = Boolean(findItem(activity));
+    return (
+      <ListRow
+        key={activity.id}
+        role="checkbox"
+        aria-checked={isChecked}
+        title={activity.title}
+        description={description}
+        leading={<ActivityThumbnail activity={activity} />}
+        trailing={
+          <Icon
+            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+            size={26}
+            color={isChecked ? 'primary' : 'outline'}
+          />
+        }
+        onPress={() => toggleActivity(activity)}
+      />
+    );
+  }
+
+  function renderItem(item) {
+    const { activity } =
+      options.find(option => option.activity.id === item.activityId) ?? {};
+    const title = activity?.title ?? t('teacher.deletedActivity');
+    return (
+      <ListRow
+        key={item.activityId}
+        title={title}
+        leading={
+          !isLargeText && <ActivityThumbnail activity={activity} size={40} />
+        }
+        trailing={
+          <CheckChip
+            label={t('assign.toggleHomework', { title })}
+            text={t('common.homework')}
+            isChecked={item.isHomework}
+            onPress={() => toggleHomework(item)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeading title={t('assign.activitiesTitle')} />
+      <AreaChips
+        extraOptions={[
+          { value: CUSTOM_AREA_ID, label: t('assign.customArea') },
+        ]}
+        value={areaId}
+        onChange={setAreaId}
+      />
+      <Card isList>
+        {options.filter(option => option.areaId === areaId).map(renderOption)}
+        {areaId === CUSTOM_AREA_ID && (
+          <ListRow
+            icon="add"
+            title={t('customActivity.create')}
+            description={t('customActivity.listHint')}
+            onPress={() =>
+              navigation.navigate(ROUTES.customActivityEditor, { studentIds })
+            }
+          />
+        )}
+      </Card>
+      {value.length > 0 && (
+        <>
+          <SectionHeading title={t('assign.selectedTitle')} />
+          <Card isList>{value.map(renderItem)}</Card>
+        </>
+      )}
+    </>
+  );
+}

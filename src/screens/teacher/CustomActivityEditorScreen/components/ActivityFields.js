@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import Card from '../../../../components/adult/Card';
+import OptionGroup from '../../../../components/adult/OptionGroup';
+import StudentCheckboxes from '../../../../components/adult/StudentCheckboxes';
+import TextField from '../../../../components/adult/TextField';
+import WordPicker from '../../../../components/adult/WordPicker';
+import Text from '../../../../components/Text';
+import {
+  MAX_LABEL_LENGTH,
+  MAX_SPOKEN_TEXT_LENGTH,
+} from '../../../../config/limits';
+import {
+  CUSTOM_ACTIVITY_KINDS,
+  MAX_WORD_COUNT,
+  MIN_WORD_COUNT,
+} from '../../../../domain/customActivities';
+
+const KIND_ICONS = { listen: 'ear', match: 'images' };
+
+/** `ownerIds` already have a copy. A tombstone is permanent, so they cannot be deselected. */
+export default function ActivityFields({
+  draft,
+  ownerIds,
+  invalidFields,
+  onChange,
+}) {
+  const { t } = useTranslation();
+  const getError = field =>
+    invalidFields.includes(field)
+      ? t(`customActivity.errors.${field}`, {
+          min: MIN_WORD_COUNT,
+          max: MAX_WORD_COUNT,
+        })
+      : undefined;
+  const studentsError = getError('studentIds');
+  return (
+    <>
+      <Card>
+        <TextField
+          label={t('customActivity.name')}
+          placeholder={t('customActivity.namePlaceholder')}
+          hint={t('customActivity.nameHint')}
+          error={getError('title')}
+          maxLength={MAX_LABEL_LENGTH}
+          returnKeyType="done"
+          value={draft.title}
+          onChangeText={title => onChange({ title })}
+        />
+        <OptionGroup
+          label={t('customActivity.kind')}
+          minOptionWidth={110}
+          options={CUSTOM_ACTIVITY_KINDS.map(kind => ({
+            value: kind,
+            label: t(`customActivity.kinds.${kind}`),
+            icon: KIND_ICONS[kind],
+          }))}
+          value={draft.kind}
+          onChange={kind => onChange({ kind })}
+        />
+      </Card>
+      <Card>
+        <WordPicker
+          maxCount={MAX_WORD_COUNT}
+          error={getError('lexemeIds')}
+          value={draft.lexemeIds}
+          onChange={lexemeIds => onChange({ lexemeIds })}
+        />
+        <Text variant="caption" color="textSecondary">
+          {t('customActivity.wordsHint')}
+        </Text>
+      </Card>
+      <Card>
+        <Text variant="bodyStrong">{t('customActivity.students')}</Text>
+        <StudentCheckboxes
+          lockedIds={ownerIds}
+          value={draft.studentIds}
+          onChange={studentIds => onChange({ studentIds })}
+        />
+        {ownerIds.length > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {t('customActivity.studentsHint')}
+          </Text>
+        )}
+        {studentsError && (
+          <Text role="alert" variant="caption" color="error">
+            {studentsError}
+          </Text>
+        )}
+      </Card>
+      <Card>
+        <TextField
+          multiline
+          label={t('customActivity.guideText')}
+          hint={t('customActivity.guideTextHint')}
+          maxLength={MAX_SPOKEN_TEXT_LENGTH}
+          value={draft.guideText}
+          onChangeText={guideText => onChange({ guideText })}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import AdultScreen from '../../../components/adult/AdultScreen';
+import Button from '../../../components/adult/Button';
+import Dialog from '../../../components/adult/Dialog';
+import DiscardGuard, {
+  leaveAfterSave,
+} from '../../../components/adult/DiscardGuard';
+import IconButton from '../../../components/adult/IconButton';
+import NoStudentsCard from '../../../components/adult/NoStudentsCard';
+import { showToast } from '../../../components/adult/Toast';
+import { useSave } from '../../../components/adult/useSave';
+import { getLexeme } from '../../../content/lexicon';
+import {
+  createActivityDraft,
+  listInvalidFields,
+} from '../../../domain/customActivities';
+import { getDisplayForm } from '../../../domain/grammar';
+import { selectStudents } from '../../../state/account';
+import { isEqualJson } from '../../../state/isEqualJson';
+import {
+  deleteCustomActivity,
+  saveCustomActivity,
+  selectCustomActivities,
+} from '../../../state/planning';
+import ActivityFields from './components/ActivityFields';
+
+/** A newer app version may have stored a `lexemeId` that this one lacks. */
+function getSpokenForm(lexemeId) {
+  const lexeme = getLexeme(lexemeId);
+  return lexeme ? getDisplayForm(lexeme) : lexemeId;
+}
+
+/** Edits `params.activityId`, or creates an activity for `params.studentIds`. */
+export default function CustomActivityEditorScreen({ navigation, route }) {
+  const { activityId, studentIds = [] } = route.params;
+  const { t } = useTranslation();
+  const save = useSave();
+  const hasStudents = useSelector(selectStudents).length > 0;
+  const stored = useSelector(selectCustomActivities).find(
+    ({ record }) => record.id === activityId,
+  );
+  const [initialDraft] = useState(() =>
+    createActivityDraft(stored?.record, stored?.studentIds ?? studentIds),
+  );
+  const [draft, setDraft] = useState(initialDraft);
+  const [hasSubmitted, setSubmitted] = useState(false);
+  const [isDeleting, setDeleting] = useState(false);
+  const invalidFields = listInvalidFields(draft, getSpokenForm);
+
+  function submitDraft() {
+    if (invalidFields.length > 0) {
+      setSubmitted(true);
+      showToast(t('customActivity.invalid'), 'info');
+      return;
+    }
+    // If another device deleted the activity meanwhile, the draft gets a new id.
+    save(
+      saveCustomActivity(stored?.record.id, draft),
+      t('customActivity.saved'),
+    );
+    leaveAfterSave(navigation);
+  }
+
+  function deleteActivity() {
+    setDeleting(false);
+    save(deleteCustomActivity(stored), t('customActivity.deleted'));
+    leaveAfterSave(navigation);
+  }
+
+  return (
+    <AdultScreen
+      title={t(
+        activityId ? 'customActivity.editTitle' : 'customActivity.create',
+      )}
+      accessory={
+        stored && (
+          <IconButton
+            icon="trash-outline"
+            color="error"
+            label={t('customActivity.delete')}
+            onPress={() => setDeleting(true)}
+          />
+        )
+      }
+      footer={
+        hasStudents && <Button label={t('common.save')} onPress={submitDraft} />
+      }
+    >
+      {hasStudents ? (
+        <ActivityFields
+          draft={draft}
+          ownerIds={stored?.studentIds ?? []}
+          invalidFields={hasSubmitted ? invalidFields : []}
+          onChange={patch => setDraft(current => ({ ...current, ...patch }))}
+        />
+      ) : (
+        <NoStudentsCard />
+      )}
+      <DiscardGuard hasChanges={!isEqualJson(draft, initialDraft)} />
+      {isDeleting && stored && (
+        <Dialog
+          title={t('customActivity.deleteTitle')}
+          message={t('customActivity.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          isDestructive
+          onConfirm={deleteActivity}
+          onCancel={() => setDeleting(false)}
+        />
+      )}
+    </AdultScreen>
+  );
+}

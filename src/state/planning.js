@@ -1,0 +1,106 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { getActivity } from '../content/activities';
+import {
+  createActivityRecords,
+  groupActivityCopies,
+} from '../domain/customActivities';
+import { planAssignments, planWeekCopy } from '../domain/planning';
+import { selectStudents } from './account';
+import {
+  deleteRecords,
+  saveRecords,
+  selectRecord,
+  selectRecords,
+} from './records';
+
+const selectHasActivity = (state, studentId, activityId) =>
+  Boolean(
+    getActivity(activityId) ??
+    selectRecord(state, 'activities', activityId, studentId),
+  );
+
+/** The assignments of `studentId` whose activity is on this device, as on Today. */
+export function selectAssignments(state, studentId) {
+  return selectRecords(state, 'assignments', studentId).filter(
+    ({ activityId }) => selectHasActivity(state, studentId, activityId),
+  );
+}
+
+/** The records that assign `items` on `dates`. A custom activity goes only to students who have it. */
+export function selectPlannedAssignments(state, { studentIds, dates, items }) {
+  return studentIds.flatMap(studentId =>
+    planAssignments(selectAssignments(state, studentId), {
+      studentId,
+      dates,
+      items: items.filter(({ activityId }) =>
+        selectHasActivity(state, studentId, activityId),
+      ),
+    }),
+  );
+}
+
+/** The records that copy the previous week into the week of `date`. */
+export function selectWeekCopy(state, { studentIds, date, today }) {
+  return studentIds.flatMap(studentId =>
+    planWeekCopy(selectAssignments(state, studentId), {
+      studentId,
+      date,
+      today,
+    }),
+  );
+}
+
+/** Gives each new assignment an id. */
+export const saveAssignments =
+  assignments =>
+  (dispatch, getState, { createId }) =>
+    dispatch(
+      saveRecords(
+        assignments.map(assignment => ({
+          type: 'assignments',
+          record: { ...assignment, id: assignment.id ?? createId() },
+        })),
+      ),
+    );
+
+export const deleteAssignment = ({ studentId, id }) =>
+  deleteRecords([{ type: 'assignments', studentId, id }]);
+
+/** The teacher-made activities of all students, as `[{record, studentIds}]`. */
+export const selectCustomActivities = createSelector(
+  [selectStudents, state => state.records],
+  (students, records) =>
+    groupActivityCopies(
+      students.flatMap(({ id }) =>
+        selectRecords({ records }, 'activities', id),
+      ),
+    ),
+);
+
+/** Creates an activity when `activityId` is undefined. */
+export const saveCustomActivity =
+  (activityId, draft) =>
+  (dispatch, getState, { createId }) =>
+    dispatch(
+      saveRecords(
+        createActivityRecords(activityId ?? createId(), draft).map(record => ({
+          type: 'activities',
+          record,
+        })),
+      ),
+    );
+
+/** Deletes the students' copies and their assignments. Trials and runs stay. */
+export const deleteCustomActivity =
+  ({ record: { id: activityId }, studentIds }) =>
+  (dispatch, getState) =>
+    dispatch(
+      deleteRecords(
+        studentIds.flatMap(studentId => [
+          { type: 'activities', studentId, id: activityId },
+          ...selectRecords(getState(), 'assignments', studentId)
+            .filter(assignment => assignment.activityId === activityId)
+            .map(({ id }) => ({ type: 'assignments', studentId, id })),
+        ]),
+      ),
+    );
