@@ -1,6 +1,9 @@
 import { useMemo } from 'react';
 import { WebView } from 'react-native-webview';
 
+// The library requires this for an HTML source.
+const ALL_ORIGINS = ['*'];
+
 /** Shows a static document, which its viewport tag scales to `width`. */
 function PageView({ html, width, height }) {
   const source = useMemo(() => ({ html }), [html]);
@@ -8,6 +11,7 @@ function PageView({ html, width, height }) {
     <WebView
       incognito
       source={source}
+      originWhitelist={ALL_ORIGINS}
       javaScriptEnabled={false}
       scrollEnabled={false}
       textZoom={100}

@@ -55,8 +55,8 @@ function fitArrangement(items, { isStacked, choiceRowCount }, stage) {
 }
 
 /**
- * Returns the arrangement with the largest pictures, and drops trailing items while those are
- * under MIN_PICTURE_HEIGHT. `getStageSize(itemCount)` is the box of one item's sample and choices.
+ * Returns the arrangement with the largest pictures, and drops trailing items where that enlarges
+ * pictures under MIN_PICTURE_HEIGHT. `getStageSize(itemCount)` is the box of one item's sample and choices.
  */
 export function getWorksheetLayout(items, getStageSize) {
   const stage = getStageSize(items.length);
@@ -65,10 +65,12 @@ export function getWorksheetLayout(items, getStageSize) {
   ).reduce((best, candidate) =>
     candidate.choiceSize.height > best.choiceSize.height ? candidate : best,
   );
-  return layout.choiceSize.height >= MIN_PICTURE_HEIGHT ||
-    items.length <= MIN_ITEM_COUNT
-    ? { ...layout, items }
-    : getWorksheetLayout(items.slice(0, -1), getStageSize);
+  const { height } = layout.choiceSize;
+  if (height < MIN_PICTURE_HEIGHT && items.length > MIN_ITEM_COUNT) {
+    const shorterLayout = getWorksheetLayout(items.slice(0, -1), getStageSize);
+    if (shorterLayout.choiceSize.height > height) return shorterLayout;
+  }
+  return { ...layout, items };
 }
 
 /** Joins the speech of `cues` into the line that an adult reads. Narrated steps form one list. */

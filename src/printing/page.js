@@ -85,6 +85,9 @@ const PAGE_CSS = css`
     flex: 1;
     min-width: 0;
   }
+  .page-credits {
+    font-size: 8px;
+  }
   .page-brand {
     gap: 4px;
     color: ${COLORS.primary};

@@ -4,14 +4,14 @@ import { i18n } from '../../translations';
 import { css, html } from '../html';
 import { BODY_SIZE } from '../page';
 import { renderFittedText } from '../text';
-import { getActivityTint, renderActivityIcon } from './activityHeader';
+import { getActivityTints, renderActivityIcon } from './activityHeader';
 
 const GOAL_BOX = { fontSize: 18, width: BODY_SIZE.width - 40, height: 96 };
 
 // A teacher-made activity's script is typed text of any length.
 const ENTRY_BOX = { fontSize: 15, width: 600, height: 190 };
 
-const createStyles = tint => css`
+const createStyles = ({ tint }) => css`
   main {
     display: flex;
     flex-direction: column;
@@ -99,7 +99,7 @@ export function createGuidePage(activity) {
     fileName: i18n.t('print.guide.fileName', { title: activity.title }),
     footnote: i18n.t('print.guide.footnote'),
     icon: renderActivityIcon(activity),
-    styles: createStyles(getActivityTint(activity)),
+    styles: createStyles(getActivityTints(activity)),
     body: html`${renderSection('goal', renderFittedText(goal, GOAL_BOX))}
       ${renderSection('levels', levelEntries)}
       ${renderSection('script', scriptEntries)}

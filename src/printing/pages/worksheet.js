@@ -14,13 +14,14 @@ import { BODY_SIZE } from '../page';
 import { renderPicture } from '../pictures';
 import { renderFittedText } from '../text';
 import { renderVisual } from '../visuals';
-import { getActivityTint, renderActivityIcon } from './activityHeader';
+import { getActivityTints, renderActivityIcon } from './activityHeader';
 
 const DIRECTIONS_HEIGHT = 30;
 const ITEM_GAP = 8;
 const ITEM_BORDER_WIDTH = 2;
 const CAPTION_HEIGHT = 32;
 const STAGE_PADDING = 8;
+const ARROW_SIZE = 10;
 const READ_ALOUD_BOX = { fontSize: 14, width: 510, height: CAPTION_HEIGHT };
 
 function getStageSize(itemCount) {
@@ -33,7 +34,7 @@ function getStageSize(itemCount) {
   };
 }
 
-const createStyles = tint => css`
+const createStyles = ({ tint, pageTint }) => css`
   main {
     display: flex;
     flex-direction: column;
@@ -114,12 +115,20 @@ const createStyles = tint => css`
     flex: 1 0 auto;
     display: grid;
     place-content: center;
+    align-self: stretch;
     padding: ${CARD_PADDING}px;
+    border-radius: 10px;
+    background: ${pageTint};
+    box-shadow: inset 0 0 0 2px ${tint};
   }
-  .divider {
-    height: 84%;
-    margin: 0 ${SAMPLE_GAP / 2}px;
-    border-left: 2px dotted ${COLORS.outline};
+  .stacked .sample {
+    margin-bottom: ${CARD_GAP}px;
+  }
+  .arrow {
+    margin: 0 ${(SAMPLE_GAP - ARROW_SIZE) / 2}px;
+    border: ${ARROW_SIZE}px solid transparent;
+    border-right: 0;
+    border-left-color: ${COLORS.adultBar};
   }
   .date {
     gap: 2px;
@@ -164,7 +173,7 @@ function renderStage({ sample, choices, imageStyle }, layout) {
         ${renderVisual(sample, { ...sampleSize, imageStyle })}
       </div>`
     }
-    ${sample && !isStacked && html`<i class="divider"></i>`}
+    ${sample && !isStacked && html`<i class="arrow"></i>`}
     <div class="choices" style="${columns}">
       ${choices.map(
         ({ visual }) =>
@@ -221,7 +230,7 @@ export function createWorksheetPage(activity, options) {
       <i class="blank"></i>${translate('day')}
       <div class="stamp">${translate('stamp')}</div>
     </div>`,
-    styles: createStyles(getActivityTint(activity)),
+    styles: createStyles(getActivityTints(activity)),
     body: html`${renderDirections(layout.items)}
     ${layout.items.map(
       (item, index) =>

@@ -1,6 +1,8 @@
 export default {
   preview: '인쇄 미리 보기',
   paperSize: '미리 보기 · A4 한 장',
+  credits:
+    '그림: OpenMoji(CC BY-SA 4.0), Fluent Emoji(MIT). 사진을 포함한 전체 출처는 앱의 ‘그림·소리 출처’에 있어요.',
   actions: { printHtml: '인쇄하기', sharePdf: 'PDF 공유' },
   failures: {
     printHtml:
