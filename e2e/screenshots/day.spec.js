@@ -99,7 +99,7 @@ test('a break from the player', async ({
   captureScreen,
 }) => {
   await openAssignedActivity(device, { api, center });
-  await device.selectTarget(/^쉬/);
+  await device.selectTarget('쉴래요');
   await captureScreen(device, 'day-breaks-from-player', CHILD_SCREEN);
   await device.selectTarget('파도');
   await captureScreen(device, 'day-break-from-player', CHILD_SCREEN);

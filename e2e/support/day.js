@@ -1,5 +1,6 @@
 import { BUILT_IN_ITEMS } from '../../src/content/routines/builtInItems';
 import { createItemRecord } from '../../src/domain/scheduleItems';
+import { openAdultArea } from './adult';
 
 /** Signs `student` in and opens a tab of the day section. */
 export async function openDayTab(device, student, tabLabel) {
@@ -15,4 +16,12 @@ export function editBuiltInItems(api, { teacher, student }, isEdited, changes) {
       createItemRecord({ ...item, ...changes }, student.id),
     ),
   });
+}
+
+/** Signs `student` in and opens a tab of the Day Editor through the gate. */
+export async function openDayEditor(device, student, tabLabel) {
+  await device.signIn(student);
+  await openAdultArea(device);
+  await device.getButton('일과 꾸미기').tap();
+  if (tabLabel) await device.getButton(tabLabel).tap();
 }

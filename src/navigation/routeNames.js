@@ -41,6 +41,7 @@ export const ROUTES = {
   dayEditor: 'DayEditor',
   dayTaskEditor: 'DayTaskEditor',
   dayItemEditor: 'DayItemEditor',
+  dayPrint: 'DayPrint',
   guardianReport: 'GuardianReport',
 
   teacherHome: 'TeacherHome',
@@ -54,6 +55,8 @@ export const ROUTES = {
   sessionList: 'SessionList',
   centerPages: 'CenterPages',
   analysis: 'Analysis',
+  activityAnalysis: 'ActivityAnalysis',
+  reportPrint: 'ReportPrint',
   worksheets: 'Worksheets',
   guides: 'Guides',
   guide: 'Guide',

@@ -14,7 +14,7 @@ export function selectTimer(state) {
 
 export const setTimer = timer => (dispatch, getState) => {
   const studentId = selectActiveStudentId(getState());
-  dispatch(
+  return dispatch(
     studentId
       ? setPreference(getPreferenceKey(studentId), timer)
       : freePlayTimerChanged(timer),

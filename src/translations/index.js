@@ -7,6 +7,7 @@ import common from './ko/common';
 import customActivity from './ko/customActivity';
 import consent from './ko/consent';
 import day from './ko/day';
+import dayEditor from './ko/dayEditor';
 import device from './ko/device';
 import gate from './ko/gate';
 import guardian from './ko/guardian';
@@ -14,6 +15,7 @@ import media from './ko/media';
 import player from './ko/player';
 import openEnded from './ko/openEnded';
 import print from './ko/print';
+import reports from './ko/reports';
 import session from './ko/session';
 import scenes from './ko/scenes';
 import signIn from './ko/signIn';
@@ -29,6 +31,7 @@ const translation = {
   customActivity,
   consent,
   day,
+  dayEditor,
   device,
   gate,
   guardian,
@@ -36,6 +39,7 @@ const translation = {
   player,
   openEnded,
   print,
+  reports,
   session,
   scenes,
   signIn,

@@ -7,11 +7,11 @@ export default function ItemGrid({ items, onSelect }) {
   return (
     <PagedGrid
       items={items}
-      minCellWidth={140}
-      minCellHeight={112}
+      minCellWidth={120}
+      minCellHeight={116}
       maxCellWidth={340}
       maxCellHeight={300}
-      maxHeightRatio={1.4}
+      maxHeightRatio={1.7}
       renderItem={(item, size) => (
         <PictureTile
           label={item.label}

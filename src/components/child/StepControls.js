@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import PillButton from './PillButton';
 import RoundButton from './RoundButton';
 
-const SIZE = 64;
+export const STEP_CONTROL_SIZE = 64;
 
 /**
  * Undo and "done" for a screen that shows one step at a time. Each is disabled without its
@@ -16,7 +16,7 @@ export default function StepControls({ undoLabel, onUndo, onDone }) {
       <RoundButton
         label={undoLabel}
         icon="arrow-undo"
-        size={SIZE}
+        size={STEP_CONTROL_SIZE}
         disabled={!onUndo}
         onSelect={onUndo}
       />
@@ -32,5 +32,5 @@ export default function StepControls({ undoLabel, onUndo, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  done: { flex: 1, minHeight: SIZE },
+  done: { flex: 1, minHeight: STEP_CONTROL_SIZE },
 });

@@ -60,7 +60,7 @@ export const BREAK_SCENES = {
       { pictureId: 'cloud', x: 0.2, y: 0.08, size: 0.6, driftMs: 17_000 },
       { pictureId: 'cloud', x: 0.76, y: 0.12, size: 0.7, driftMs: 23_000 },
       { pictureId: 'tulip', x: 0.16, y: 0.84, size: 0.2, isInFront: true },
-      { pictureId: 'umbrella', x: 0.6, y: 0.73, size: 0.42, isInFront: true },
+      { pictureId: 'umbrella', x: 0.6, y: 0.79, size: 0.42, isInFront: true },
       { pictureId: 'snail', x: 0.7, y: 0.88, size: 0.15, isInFront: true },
     ],
     layers: [
@@ -81,7 +81,7 @@ export const BREAK_SCENES = {
     ornaments: [
       { pictureId: 'sun', x: 0.72, y: 0.2, size: 0.3 },
       { pictureId: 'cloud', x: 0.22, y: 0.16, size: 0.34, driftMs: 21_000 },
-      { pictureId: 'sailboat', x: 0.36, y: 0.47, size: 0.3, driftMs: 13_000 },
+      { pictureId: 'sailboat', x: 0.36, y: 0.445, size: 0.36, driftMs: 13_000 },
     ],
     layers: [
       { path: createWavePath(49, 2), color: '#9FD8EA', swellMs: 11_000 },

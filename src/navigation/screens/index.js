@@ -1,12 +1,14 @@
 import auth from './auth';
 import center from './center';
 import day from './day';
+import dayEditor from './dayEditor';
 import guardian from './guardian';
 import home from './home';
 import media from './media';
 import player from './player';
 import print from './print';
 import scenes from './scenes';
+import reports from './reports';
 import talk from './talk';
 import teacher from './teacher';
 
@@ -27,7 +29,9 @@ export const ENTRY_SCREENS = {
 export const ADULT_SCREENS = {
   ...center,
   ...guardian,
+  ...dayEditor,
   ...media,
   ...teacher,
   ...print,
+  ...reports,
 };

@@ -4,7 +4,9 @@ import AllDoneCard from '../../../components/child/AllDoneCard';
 import FocusScreen from '../../../components/child/FocusScreen';
 import NowNextPanels from '../../../components/child/NowNextPanels';
 import RoundButton from '../../../components/child/RoundButton';
-import StepControls from '../../../components/child/StepControls';
+import StepControls, {
+  STEP_CONTROL_SIZE,
+} from '../../../components/child/StepControls';
 import { useChildNavigation } from '../../../hooks/useChildNavigation';
 import { useDaySchedule, useStepToggle } from '../../../hooks/useDaySchedule';
 import { useScheduleItems } from '../../../hooks/useScheduleItems';
@@ -52,16 +54,15 @@ export default function NowNextScreen() {
             onUndo={lastChecked && (() => toggleStep(lastChecked))}
             onDone={now && checkNow}
           />
-          {task && (
-            <RoundButton
-              label={t('day.nowNext.showSteps')}
-              pictureId="numbers"
-              size={64}
-              onSelect={() =>
-                openScreen(ROUTES.taskSteps, task.label, { itemId: task.id })
-              }
-            />
-          )}
+          <RoundButton
+            label={t('day.nowNext.showSteps')}
+            pictureId="numbers"
+            size={STEP_CONTROL_SIZE}
+            disabled={!task}
+            onSelect={() =>
+              openScreen(ROUTES.taskSteps, task.label, { itemId: task.id })
+            }
+          />
         </>
       }
     />

@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import AdultScreen from '../../../components/adult/AdultScreen';
+import Button from '../../../components/adult/Button';
+import Card from '../../../components/adult/Card';
+import DiscardGuard, {
+  leaveAfterSave,
+} from '../../../components/adult/DiscardGuard';
+import PicturePicker from '../../../components/adult/PicturePicker';
+import TextField from '../../../components/adult/TextField';
+import { showToast } from '../../../components/adult/Toast';
+import {
+  MAX_LABEL_LENGTH,
+  MAX_SPOKEN_TEXT_LENGTH,
+} from '../../../config/limits';
+import { getNextOrder, listSiblings } from '../../../domain/scheduleItems';
+import { useServices } from '../../../hooks/useServices';
+import { ROUTES } from '../../../navigation/routeNames';
+import { saveItems, selectScheduleItems } from '../../../state/schedule';
+
+/** Edits the item `itemId`, or adds one of `kind` (under the task `parentId`). */
+export default function DayItemEditorScreen({ navigation, route }) {
+  const { studentId, kind, parentId, itemId } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { speech, createId } = useServices();
+  const items = useSelector(state => selectScheduleItems(state, studentId));
+  const [openedItem] = useState(() => items.find(({ id }) => id === itemId));
+  const [newId] = useState(createId);
+  // Only changed fields are kept, so a reorder that arrives meanwhile survives the save.
+  const [changes, setChanges] = useState({});
+  const [isSubmitted, setSubmitted] = useState(false);
+  // An item that another device deleted meanwhile is saved under a new id.
+  const item = {
+    ...(items.find(({ id }) => id === itemId) ?? {
+      kind,
+      parentId,
+      label: '',
+      ...openedItem,
+      id: newId,
+      order: getNextOrder(listSiblings(items, kind, parentId)),
+    }),
+    ...changes,
+  };
+  const label = item.label.trim();
+  const changeFields = fields =>
+    setChanges(current => ({ ...current, ...fields }));
+
+  async function saveItem() {
+    setSubmitted(true);
+    if (!label || !item.imageRef) {
+      return;
+    }
+    const { isStored } = await dispatch(saveItems(studentId, [item]));
+    if (!isStored) {
+      showToast(t('common.saveFailed'), 'error');
+      return;
+    }
+    showToast(t('dayEditor.item.saved'));
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (kind === 'task' && !itemId) {
+      navigation.replace(ROUTES.dayTaskEditor, { studentId, itemId: item.id });
+    } else {
+      leaveAfterSave(navigation);
+    }
+  }
+
+  const getError = (isMissing, key) =>
+    isSubmitted && isMissing ? t(`dayEditor.item.${key}`) : undefined;
+
+  return (
+    <AdultScreen
+      title={t(`dayEditor.kinds.${kind}.${itemId ? 'edit' : 'add'}`)}
+      footer={<Button label={t('common.save')} onPress={saveItem} />}
+    >
+      <Card>
+        <PicturePicker
+          studentId={studentId}
+          value={item.imageRef ?? null}
+          error={getError(!item.imageRef, 'pictureRequired')}
+          onChange={(imageRef, libraryLabel) =>
+            changeFields(
+              !label && libraryLabel
+                ? { imageRef, label: libraryLabel }
+                : { imageRef },
+            )
+          }
+        />
+      </Card>
+      <Card>
+        <TextField
+          label={t('dayEditor.item.label')}
+          value={item.label}
+          maxLength={MAX_LABEL_LENGTH}
+          error={getError(!label, 'labelRequired')}
+          hint={kind === 'safety' && t('dayEditor.kinds.safety.hint')}
+          onChangeText={text => changeFields({ label: text })}
+        />
+        {kind !== 'task' && (
+          <TextField
+            label={t('dayEditor.item.spokenText')}
+            value={item.spokenText ?? ''}
+            maxLength={MAX_SPOKEN_TEXT_LENGTH}
+            hint={t('dayEditor.item.spokenTextHint')}
+            multiline
+            onChangeText={spokenText => changeFields({ spokenText })}
+          />
+        )}
+        <Button
+          variant="outline"
+          isCompact
+          icon="volume-high"
+          label={t('dayEditor.item.listen')}
+          disabled={!label}
+          onPress={() => speech.speak(item.spokenText?.trim() || label)}
+        />
+      </Card>
+      <DiscardGuard hasChanges={Object.keys(changes).length > 0} />
+    </AdultScreen>
+  );
+}

@@ -1,0 +1,88 @@
+export default {
+  title: '일과 꾸미기',
+  taskTitle: '순서 고치기',
+  kinds: {
+    schedule: {
+      tab: '일과표',
+      hint: '매일 같은 순서로 보여요. 체크는 밤 12시에 지워져요.',
+      add: '일과 추가',
+      edit: '일과 고치기',
+      empty: '일과가 없어요',
+    },
+    nowNext: {
+      tab: '지금·다음',
+      hint: '그림 두 개를 차례로 누르면 오늘 일과표보다 먼저 보여요.',
+    },
+    task: {
+      tab: '순서',
+      hint: '순서를 누르면 단계를 고치거나 인쇄할 수 있어요.',
+      add: '순서 추가',
+      edit: '이름과 그림 고치기',
+      empty: '순서가 없어요',
+    },
+    taskStep: {
+      hint: '아이 화면에는 한 번에 한 단계씩 보여요.',
+      add: '단계 추가',
+      edit: '단계 고치기',
+      empty: '아직 단계가 없어요',
+    },
+    sensory: {
+      tab: '쉬기',
+      hint: '아이가 편안해하는 것을 앞에 두고, 불편해하는 것은 빼 주세요.',
+      add: '쉬기 추가',
+      edit: '쉬기 고치기',
+      empty: '쉬는 방법이 없어요',
+    },
+    safety: {
+      tab: '안전 카드',
+      hint: '카드는 말만 하고 전화를 걸지 않아요. 이름, 전화번호, 주소는 적지 마세요.',
+      add: '카드 추가',
+      edit: '카드 고치기',
+      empty: '안전 카드가 없어요',
+    },
+  },
+  list: {
+    emptyMessage: '아래 단추로 새로 만들 수 있어요.',
+    edit: '{{label}} 고치기',
+    moveUp: '{{label}} 위로',
+    moveDown: '{{label}} 아래로',
+    hide: '{{label}} 빼기',
+    hiddenToast: '뺐어요. 맨 아래에서 다시 넣을 수 있어요.',
+    hiddenTitle: '뺀 항목',
+    restore: '{{label}} 다시 넣기',
+    delete: '{{label}} 완전히 지우기',
+    deleteTitle: '완전히 지울까요?',
+    deleteMessage:
+      '‘{{label}}’ 항목이 모든 기기에서 지워지고 되돌릴 수 없어요.',
+  },
+  item: {
+    pictureRequired: '아이가 알아볼 그림을 골라 주세요.',
+    label: '이름',
+    labelRequired: '이름을 적어 주세요.',
+    spokenText: '들려줄 말',
+    spokenTextHint: '비워 두면 이름을 읽어 줘요.',
+    listen: '들어 보기',
+    saved: '저장했어요',
+    missing: '다른 기기에서 지운 항목이에요',
+  },
+  nowNext: {
+    emptySlot: '골라 주세요',
+    choices: '‘{{turn}}’에 넣을 그림',
+    other: '다른 그림',
+    show: '아이에게 보여 주기',
+    saved: '정했어요. 오늘 이 둘을 마치면 다시 일과표를 따라요.',
+    clear: '비우기',
+  },
+  print: {
+    action: '인쇄',
+    schedule: {
+      title: '나의 하루',
+      subtitle: '하나씩 마칠 때마다 동그라미에 표시해요.',
+    },
+    taskStep: { subtitle: '그림을 보며 차례대로 해요.' },
+    safety: {
+      title: '안전 카드',
+      subtitle: '점선을 따라 잘라서 가지고 다녀요.',
+    },
+  },
+};
