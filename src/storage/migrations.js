@@ -50,6 +50,32 @@ const MIGRATIONS = [
    );
 
    CREATE TABLE log (id INTEGER PRIMARY KEY, payload TEXT NOT NULL);`,
+
+  // REPLACE fires no delete trigger, so the insert trigger also covers the replaced row's day.
+  `CREATE TABLE history_blocks (
+     profile_id TEXT NOT NULL,
+     type TEXT NOT NULL,
+     student_id TEXT NOT NULL,
+     day_index INTEGER NOT NULL,
+     payload TEXT NOT NULL,
+     PRIMARY KEY (profile_id, type, student_id, day_index)
+   );
+
+   CREATE TRIGGER invalidate_blocks_on_insert BEFORE INSERT ON records BEGIN
+     DELETE FROM history_blocks
+     WHERE profile_id = NEW.profile_id AND type = NEW.type
+       AND student_id = NEW.student_id
+       AND day_index IN (
+         NEW.sort_time / 86400000,
+         (SELECT sort_time / 86400000 FROM records WHERE record_key = NEW.record_key)
+       );
+   END;
+
+   CREATE TRIGGER invalidate_block_on_delete AFTER DELETE ON records BEGIN
+     DELETE FROM history_blocks
+     WHERE profile_id = OLD.profile_id AND type = OLD.type
+       AND student_id = OLD.student_id AND day_index = OLD.sort_time / 86400000;
+   END;`,
 ];
 
 export async function getSchemaVersion(connection) {

@@ -14,7 +14,7 @@ export function getRecordKey({ cipher, profileId }, change) {
 }
 
 /** A tombstone has no sort time, which keeps it out of every range query. */
-function getSortTime(record) {
+export function getSortTime(record) {
   if (record.deletedAt) return null;
   const time = Date.parse(record.date ?? record.startedAt ?? record.at);
   return Number.isNaN(time) ? UNDATED_SORT_TIME : time;
@@ -98,8 +98,11 @@ export function listRecordsWithMedia(context) {
   ]);
 }
 
-/** Newest first. `from` and `to` are inclusive, as milliseconds or ISO timestamps. */
-export async function listHistoryRecords(context, query) {
+/**
+ * Newest first. `from` and `to` are inclusive, as milliseconds or ISO timestamps.
+ * `extraFilter` is an optional `[clause, parameter]`.
+ */
+export async function listHistoryRecords(context, query, extraFilter) {
   const { type, studentId, activityId, sessionId, from, to, limit } = query;
   const { cipher, profileId } = context;
   const filters = [
@@ -110,6 +113,7 @@ export async function listHistoryRecords(context, query) {
     to && ['sort_time <= ?', new Date(to).getTime()],
     activityId && ['activity_key = ?', cipher.createIndexKey(activityId)],
     sessionId && ['session_key = ?', cipher.createIndexKey(sessionId)],
+    extraFilter,
   ].filter(Boolean);
   const changes = await queryChanges(
     context,

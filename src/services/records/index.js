@@ -2,6 +2,7 @@ import { applyConsentEvent, getConsent } from '../../domain/consent';
 import { mergeLocalEdit } from '../../domain/merge';
 import { getRecordIdentity, isHistoryType } from '../../domain/recordTypes';
 import { readEntry, writeEntry } from '../../storage/entryTable';
+import { listHistoryRange } from '../../storage/historyBlockTable';
 import {
   listRefusedEntries,
   writeQueuedRecords,
@@ -13,6 +14,7 @@ import {
 } from '../../storage/recordTable';
 import { readSettings, writeConsentChange } from './consentChanges';
 import { createCorruptRowHandler, discardRecords } from './corruptRows';
+import { createHistoryCache } from './historyCache';
 import { createWriteQueue } from './writeQueue';
 
 /** Older assignments and schedule completions stay out of the store. */
@@ -49,6 +51,7 @@ async function writeConsentEvent(context, event) {
 export function createRecordsService(session, { onLocalWrite }) {
   const getWindowStartMs = () => session.clock.now() - RECENT_WINDOW_MS;
 
+  const historyCache = createHistoryCache(session);
   const writeQueue = createWriteQueue(session, changes => {
     session.emit('syncStatusChanged', { hasStorageError: false });
     publishStoredChanges(changes);
@@ -82,7 +85,12 @@ export function createRecordsService(session, { onLocalWrite }) {
     publishStoredChanges,
     flush: writeQueue.flush,
     hasFailedWrite: writeQueue.hasFailed,
-    stop: writeQueue.stop,
+    cacheHistory: historyCache.refresh,
+
+    stop() {
+      writeQueue.stop();
+      historyCache.stop();
+    },
 
     listRecent: (context, studentIds) =>
       listCurrentRecords(context, { studentIds, fromMs: getWindowStartMs() }),
@@ -90,7 +98,9 @@ export function createRecordsService(session, { onLocalWrite }) {
     async listHistory(query) {
       if (!query.studentId) return [];
       await writeQueue.flush();
-      return session.read(context => listHistoryRecords(context, query));
+      const isFiltered = query.activityId || query.sessionId || query.limit;
+      const listRecords = isFiltered ? listHistoryRecords : listHistoryRange;
+      return session.read(context => listRecords(context, query));
     },
 
     save: edits =>

@@ -115,6 +115,7 @@ export function createSyncService(session, { records, media, saveClock }) {
       hasStorageError: records.hasFailedWrite(),
     });
     if (findBackfill(pullState, 'current')) task.requestRun();
+    if (!task.isRequested()) records.cacheHistory();
   }
 
   function handleSyncError(error) {
