@@ -22,7 +22,7 @@ const RUN_QUERY_LIMIT = 10;
 
 const getTimestamp = clock => new Date(clock.now()).toISOString();
 
-function selectProgress(state, studentId, activity) {
+export function selectProgress(state, studentId, activity) {
   return (
     selectRecord(state, 'activityProgress', activity.id, studentId) ?? {
       id: activity.id,

@@ -24,6 +24,7 @@ export default function AdultScreen({
   footer,
   onBack,
   isScrollable = true,
+  scrollViewRef,
   children,
 }) {
   const { t } = useTranslation();
@@ -59,6 +60,7 @@ export default function AdultScreen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={contentStyle}
           >

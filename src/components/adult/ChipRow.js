@@ -1,19 +1,28 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PAGE_MARGIN } from '../../theme';
 import Chip from './Chip';
 
+/** Keeps the previous chip reachable beside the selected one. */
+const LEADING_SPACE = 132;
+
 /**
  * One choice among `options`, each `{value, label, leading?}`, in a row that
- * scrolls to the screen's edges. It opens with the selected chip in view.
+ * scrolls to the screen's edges. It keeps the selected chip in view.
  */
 export default function ChipRow({ label, options, value, onChange }) {
   const scrollView = useRef(null);
-  const [initialValue] = useState(value);
+  const [selectedOffset, setSelectedOffset] = useState(0);
+  const chipOffsets = useRef(new Map());
 
-  function revealChip({ nativeEvent: { layout } }) {
-    const x = Math.max(0, layout.x - 4 * PAGE_MARGIN);
-    scrollView.current?.scrollTo({ x, animated: false });
+  useEffect(() => {
+    const offset = chipOffsets.current.get(value) ?? selectedOffset;
+    scrollView.current.scrollTo({ x: Math.max(0, offset - LEADING_SPACE) });
+  }, [value, selectedOffset]);
+
+  function storeOffset(chipValue, { x }) {
+    chipOffsets.current.set(chipValue, x);
+    if (chipValue === value) setSelectedOffset(x);
   }
 
   return (
@@ -33,7 +42,9 @@ export default function ChipRow({ label, options, value, onChange }) {
           leading={option.leading}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          onLayout={option.value === initialValue ? revealChip : undefined}
+          onLayout={event =>
+            storeOffset(option.value, event.nativeEvent.layout)
+          }
         />
       ))}
     </ScrollView>

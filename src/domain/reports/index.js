@@ -1,3 +1,5 @@
+export { findColumnIndex, getChartLayout } from './chartLayout';
+export { createChartShapes } from './chartShapes';
 export {
   countOutcomes,
   countSpeechObservations,
@@ -15,6 +17,7 @@ export { buildReport } from './report';
 export { getRateChange, listLevelChanges, listObservedIndexes } from './series';
 export { findSideBias } from './sideBias';
 export {
+  listFrequentActivities,
   listLevelGains,
   listPlayedActivities,
   summarizeAreas,

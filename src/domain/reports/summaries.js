@@ -8,6 +8,13 @@ export function listPlayedActivities(report) {
     .sort((a, b) => Date.parse(b.lastPlayedAt) - Date.parse(a.lastPlayedAt));
 }
 
+/** Returns the played activity summaries, most runs first. */
+export function listFrequentActivities(report) {
+  return listPlayedActivities(report).sort(
+    (a, b) => b.runs.length - a.runs.length,
+  );
+}
+
 /** Returns `{area, total, rate, runCount}` for each of `areas`, in their order. */
 export function summarizeAreas(report, areas) {
   const groups = groupBy(report.activities, ({ activity }) => activity.area);
