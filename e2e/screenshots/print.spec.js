@@ -1,4 +1,5 @@
 import { test } from '../support';
+import { openAdultArea } from '../support/adult';
 import {
   chooseBoardWords,
   chooseOption,
@@ -6,8 +7,17 @@ import {
   openCatalogActivity,
   waitForPreview,
 } from '../support/print';
+import { openTeacherHome, switchStudent } from '../support/teacher';
 
 test.use({ centerOptions: { studentCount: 3 } });
+
+/** The theme follows the active child, so one is selected first. */
+async function openTeacherTool(device, { teacher, student }, label) {
+  await openTeacherHome(device, teacher);
+  await switchStudent(device, student);
+  await openAdultArea(device);
+  await device.getButton(label).tap();
+}
 
 test('printed boards', async ({ device, center, captureScreen }) => {
   await openAdultTool(device, center.student, '의사소통판 인쇄');
@@ -25,7 +35,7 @@ test('printed boards', async ({ device, center, captureScreen }) => {
 });
 
 test('worksheets', async ({ device, center, captureScreen }) => {
-  await openAdultTool(device, center.teacher, '학습지');
+  await openTeacherTool(device, center, '학습지');
   await captureScreen(device, 'worksheet-list');
   await openCatalogActivity(device, '모두 몇 개일까요');
   await waitForPreview(device);
@@ -33,7 +43,7 @@ test('worksheets', async ({ device, center, captureScreen }) => {
 });
 
 test('teaching guides', async ({ device, center, captureScreen }) => {
-  await openAdultTool(device, center.teacher, '지도안');
+  await openTeacherTool(device, center, '지도안');
   await captureScreen(device, 'guide-list');
   await device.page.getByRole('textbox', { name: '활동 찾기' }).fill('우주선');
   await captureScreen(device, 'guide-list-no-results');

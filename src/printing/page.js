@@ -136,8 +136,9 @@ function renderFooter({ footnote }) {
     <div class="page-text secondary">
       ${
         footnote &&
-        renderFittedText(footnote, { fontSize: 12, width, height: 30 })
+        renderFittedText(footnote, { fontSize: 12, width, height: 23 })
       }
+      <div class="page-credits">${i18n.t('print.credits')}</div>
     </div>
     <b class="page-brand">
       ${renderPicture({ pictureId: 'mascot', size: 22 })}

@@ -58,6 +58,7 @@ const createStyles = ({ colors, textScale }) =>
       color: colors.text,
       fontFamily: FONTS.regular,
       fontSize: 16 * Math.min(textScale, 1.5),
+      outlineStyle: 'solid',
       outlineWidth: 0,
     },
   });

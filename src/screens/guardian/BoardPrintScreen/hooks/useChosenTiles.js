@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import { showToast } from '../../../../components/adult/Toast';
+import { useSelector } from 'react-redux';
+import { useSaveWithToast } from '../../../../components/adult/useFormSubmit';
 import {
   createChosenTileRecords,
   listChosenTileIds,
@@ -10,8 +9,7 @@ import { saveRecords, selectRecords } from '../../../../state/records';
 
 /** Returns `[tiles, saveTileIds]` for the words chosen from `wordBoard`. A deleted word drops out. */
 export function useChosenTiles(studentId, wordBoard) {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const save = useSaveWithToast();
   const records = useSelector(state =>
     selectRecords(state, 'boardTiles', studentId),
   );
@@ -20,14 +18,13 @@ export function useChosenTiles(studentId, wordBoard) {
     [records, wordBoard],
   );
 
-  async function saveTileIds(tileIds) {
+  function saveTileIds(tileIds) {
     const changes = createChosenTileRecords(
       records,
       tileIds.map(id => wordBoard.getTile(id)),
       studentId,
     ).map(record => ({ type: 'boardTiles', record }));
-    const { isStored } = await dispatch(saveRecords(changes));
-    if (!isStored) showToast(t('common.saveFailed'), 'error');
+    save(saveRecords(changes));
   }
 
   return [tiles, saveTileIds];
