@@ -53,7 +53,7 @@ function describeLastRun(run, date) {
  */
 export function getStudentHighlight({ plan, runs, sideBias, date }) {
   if (sideBias) {
-    return { kind: 'sideBias', position: sideBias.index + 1 };
+    return { kind: 'sideBias', positionIndex: sideBias.index };
   }
   const levelChange = findLevelChange(runs, date);
   if (levelChange) {

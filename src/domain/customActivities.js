@@ -1,3 +1,5 @@
+import { normalizeTypedText } from './typedText';
+
 export const MIN_WORD_COUNT = 2;
 export const MAX_WORD_COUNT = 40;
 
@@ -56,7 +58,7 @@ export function createActivityRecords(id, draft) {
     id,
     studentId,
     area: AREA_BY_KIND[kind],
-    title: title.trim(),
+    title: normalizeTypedText(title),
     level: STARTING_LEVEL,
     itemsJson: { kind, lexemeIds },
     guideText: guideText.trim(),

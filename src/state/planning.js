@@ -77,18 +77,30 @@ export const selectCustomActivities = createSelector(
     ),
 );
 
-/** Creates an activity when `activityId` is undefined. */
+const saveActivityCopies = (activityId, draft) =>
+  saveRecords(
+    createActivityRecords(activityId, draft).map(record => ({
+      type: 'activities',
+      record,
+    })),
+  );
+
+/**
+ * Creates an activity when `activityId` is undefined. A student whose copy another teacher
+ * deleted has a permanent tombstone for that id, and gets a copy with a new id.
+ */
 export const saveCustomActivity =
   (activityId, draft) =>
-  (dispatch, getState, { createId }) =>
-    dispatch(
-      saveRecords(
-        createActivityRecords(activityId ?? createId(), draft).map(record => ({
-          type: 'activities',
-          record,
-        })),
-      ),
+  async (dispatch, getState, { createId }) => {
+    const id = activityId ?? createId();
+    const result = await dispatch(saveActivityCopies(id, draft));
+    const studentIds = draft.studentIds.filter(
+      studentId => !selectHasActivity(getState(), studentId, id),
     );
+    return studentIds.length === 0
+      ? result
+      : dispatch(saveActivityCopies(createId(), { ...draft, studentIds }));
+  };
 
 /** Deletes the students' copies and their assignments. Trials and runs stay. */
 export const deleteCustomActivity =

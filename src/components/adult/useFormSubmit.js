@@ -5,16 +5,16 @@ import { useDispatch } from 'react-redux';
 import { leaveAfterSave } from './DiscardGuard';
 import { showToast } from './Toast';
 
-/** Returns `saveWithToast(thunk, message)`, which shows `message`, or that the write failed. */
+/** Returns `saveWithToast(thunk, message?)`, which shows `message`, or that the write failed. */
 export function useSaveWithToast() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   return async (thunk, message) => {
     const { isStored } = await dispatch(thunk);
-    if (isStored) {
-      showToast(message);
-    } else {
+    if (!isStored) {
       showToast(t('common.saveFailed'), 'error');
+    } else if (message) {
+      showToast(message);
     }
   };
 }

@@ -37,7 +37,7 @@ export default {
   customArea: '직접 만든',
   onlyFor: '{{students}}에게만 나가요',
   noRecipient: '고른 학생은 이 활동을 받지 않았어요',
-  selectedTitle: '고른 활동',
+  selectedTitle: '다른 영역에서 고른 활동',
   summary:
     '학생 {{studentCount}}명 · {{dayCount}}일 · 활동 {{activityCount}}개',
   missing: {

@@ -25,7 +25,6 @@ export default {
   invalid: '빠진 항목을 채워 주세요',
   saved: '활동을 저장했어요',
   delete: '활동 지우기',
-  deleteTitle: '이 활동을 지울까요?',
   deleteMessage:
     '받은 학생 모두에게서 활동과 그 과제가 사라져요. 학습 기록은 남아요.',
   deleted: '활동을 지웠어요',

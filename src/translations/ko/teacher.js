@@ -22,7 +22,8 @@ export default {
   noPlan: '오늘 과제 없음',
   highlights: {
     pending: '기록을 받는 중이에요',
-    sideBias: '{{position}}번째 자리를 자주 골라요',
+    sideBias:
+      '$t(reports.sideBias.positions.{{positionIndex}}) 자리를 자주 골라요',
     levelUp: '{{activity}} {{level}}단계로 올랐어요',
     levelDown: '{{activity}} {{level}}단계로 낮췄어요',
     planDone: '오늘 과제를 모두 마쳤어요',

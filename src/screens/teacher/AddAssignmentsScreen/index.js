@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import Button from '../../../components/adult/Button';
-import DiscardGuard, {
-  leaveAfterSave,
-} from '../../../components/adult/DiscardGuard';
+import DiscardGuard from '../../../components/adult/DiscardGuard';
 import SectionHeading from '../../../components/adult/SectionHeading';
 import StudentCheckboxes from '../../../components/adult/StudentCheckboxes';
-import { useSave } from '../../../components/adult/useSave';
+import { useFormSubmit } from '../../../components/adult/useFormSubmit';
 import Text from '../../../components/Text';
 import {
   saveAssignments,
@@ -32,10 +30,10 @@ function describeForm(form, changeCount, t) {
 }
 
 /** Assigns several activities to several students on several days. */
-export default function AddAssignmentsScreen({ navigation, route }) {
+export default function AddAssignmentsScreen({ route }) {
   const { t } = useTranslation();
   const store = useStore();
-  const save = useSave();
+  const { submitForm, isSubmitting } = useFormSubmit();
   const [studentIds, setStudentIds] = useState(route.params.studentIds);
   const [dates, setDates] = useState([route.params.date]);
   const [items, setItems] = useState([]);
@@ -44,10 +42,9 @@ export default function AddAssignmentsScreen({ navigation, route }) {
     state => selectPlannedAssignments(state, form).length,
   );
 
-  function submitForm() {
+  function submitAssignments() {
     const assignments = selectPlannedAssignments(store.getState(), form);
-    save(saveAssignments(assignments), t('assign.added', { count }));
-    leaveAfterSave(navigation);
+    submitForm(saveAssignments(assignments), t('assign.added', { count }));
   }
 
   return (
@@ -69,7 +66,8 @@ export default function AddAssignmentsScreen({ navigation, route }) {
               count,
             })}
             disabled={count === 0}
-            onPress={submitForm}
+            isBusy={isSubmitting}
+            onPress={submitAssignments}
           />
         </>
       }

@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import Button from '../../../components/adult/Button';
-import Dialog from '../../../components/adult/Dialog';
-import DiscardGuard, {
-  leaveAfterSave,
-} from '../../../components/adult/DiscardGuard';
-import IconButton from '../../../components/adult/IconButton';
+import DeleteButton from '../../../components/adult/DeleteButton';
+import DiscardGuard from '../../../components/adult/DiscardGuard';
 import NoStudentsCard from '../../../components/adult/NoStudentsCard';
 import { showToast } from '../../../components/adult/Toast';
-import { useSave } from '../../../components/adult/useSave';
+import { useFormSubmit } from '../../../components/adult/useFormSubmit';
 import { getLexeme } from '../../../content/lexicon';
 import {
   createActivityDraft,
@@ -33,10 +30,10 @@ function getSpokenForm(lexemeId) {
 }
 
 /** Edits `params.activityId`, or creates an activity for `params.studentIds`. */
-export default function CustomActivityEditorScreen({ navigation, route }) {
+export default function CustomActivityEditorScreen({ route }) {
   const { activityId, studentIds = [] } = route.params;
   const { t } = useTranslation();
-  const save = useSave();
+  const { submitForm, isSubmitting } = useFormSubmit();
   const hasStudents = useSelector(selectStudents).length > 0;
   const stored = useSelector(selectCustomActivities).find(
     ({ record }) => record.id === activityId,
@@ -46,7 +43,6 @@ export default function CustomActivityEditorScreen({ navigation, route }) {
   );
   const [draft, setDraft] = useState(initialDraft);
   const [hasSubmitted, setSubmitted] = useState(false);
-  const [isDeleting, setDeleting] = useState(false);
   const invalidFields = listInvalidFields(draft, getSpokenForm);
 
   function submitDraft() {
@@ -56,17 +52,14 @@ export default function CustomActivityEditorScreen({ navigation, route }) {
       return;
     }
     // If another device deleted the activity meanwhile, the draft gets a new id.
-    save(
+    submitForm(
       saveCustomActivity(stored?.record.id, draft),
       t('customActivity.saved'),
     );
-    leaveAfterSave(navigation);
   }
 
   function deleteActivity() {
-    setDeleting(false);
-    save(deleteCustomActivity(stored), t('customActivity.deleted'));
-    leaveAfterSave(navigation);
+    submitForm(deleteCustomActivity(stored), t('customActivity.deleted'));
   }
 
   return (
@@ -76,16 +69,21 @@ export default function CustomActivityEditorScreen({ navigation, route }) {
       )}
       accessory={
         stored && (
-          <IconButton
-            icon="trash-outline"
-            color="error"
+          <DeleteButton
             label={t('customActivity.delete')}
-            onPress={() => setDeleting(true)}
+            message={t('customActivity.deleteMessage')}
+            onDelete={deleteActivity}
           />
         )
       }
       footer={
-        hasStudents && <Button label={t('common.save')} onPress={submitDraft} />
+        hasStudents && (
+          <Button
+            label={t('common.save')}
+            isBusy={isSubmitting}
+            onPress={submitDraft}
+          />
+        )
       }
     >
       {hasStudents ? (
@@ -99,16 +97,6 @@ export default function CustomActivityEditorScreen({ navigation, route }) {
         <NoStudentsCard />
       )}
       <DiscardGuard hasChanges={!isEqualJson(draft, initialDraft)} />
-      {isDeleting && stored && (
-        <Dialog
-          title={t('customActivity.deleteTitle')}
-          message={t('customActivity.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          isDestructive
-          onConfirm={deleteActivity}
-          onCancel={() => setDeleting(false)}
-        />
-      )}
     </AdultScreen>
   );
 }

@@ -10,7 +10,7 @@ import GuideModeRow from '../../../components/adult/GuideModeRow';
 import ListRow from '../../../components/adult/ListRow';
 import SessionRow from '../../../components/adult/SessionRow';
 import SkeletonRows from '../../../components/adult/SkeletonRows';
-import { useSave } from '../../../components/adult/useSave';
+import { useSaveWithToast } from '../../../components/adult/useFormSubmit';
 import Avatar from '../../../components/Avatar';
 import Text from '../../../components/Text';
 import { useHistory } from '../../../hooks/useHistory';
@@ -24,13 +24,13 @@ import SessionClock from './components/SessionClock';
 
 function ActiveSession({ navigation, student, session }) {
   const { t } = useTranslation();
-  const save = useSave();
+  const saveWithToast = useSaveWithToast();
   const { openToday } = useStudentActions();
   const [isEnding, setEnding] = useState(false);
 
   function confirmEnd() {
     setEnding(false);
-    save(endSession(), t('session.ended'));
+    saveWithToast(endSession(), t('session.ended'));
   }
 
   return (

@@ -2,19 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import ActivityThumbnail from '../../../../components/adult/ActivityThumbnail';
 import AreaChips from '../../../../components/adult/AreaChips';
 import Card from '../../../../components/adult/Card';
-import CheckChip from '../../../../components/adult/CheckChip';
 import ListRow from '../../../../components/adult/ListRow';
 import SectionHeading from '../../../../components/adult/SectionHeading';
-import Icon from '../../../../components/Icon';
 import { ACTIVITIES } from '../../../../content/activities';
 import { AREAS } from '../../../../content/areas';
 import { useCustomActivities } from '../../../../hooks/useCustomActivities';
 import { useTheme } from '../../../../hooks/useTheme';
 import { ROUTES } from '../../../../navigation/routeNames';
 import { selectStudents } from '../../../../state/account';
+import ActivityOption from './ActivityOption';
 
 const CUSTOM_AREA_ID = 'custom';
 
@@ -67,49 +65,22 @@ export default function ActivityPicker({ studentIds, value, onChange }) {
     );
 
   function renderOption({ activity, description }) {
-    const isChecked = Boolean(findItem(activity));
+    const item = findItem(activity);
     return (
-      <ListRow
+      <ActivityOption
         key={activity.id}
-        role="checkbox"
-        aria-checked={isChecked}
-        title={activity.title}
+        activity={activity}
         description={description}
-        leading={<ActivityThumbnail activity={activity} />}
-        trailing={
-          <Icon
-            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-            size={26}
-            color={isChecked ? 'primary' : 'outline'}
-          />
-        }
-        onPress={() => toggleActivity(activity)}
+        item={item}
+        onToggle={() => toggleActivity(activity)}
+        onToggleHomework={() => toggleHomework(item)}
       />
     );
   }
 
-  function renderItem(item) {
-    const { activity } =
-      options.find(option => option.activity.id === item.activityId) ?? {};
-    const title = activity?.title ?? t('teacher.deletedActivity');
-    return (
-      <ListRow
-        key={item.activityId}
-        title={title}
-        leading={
-          !isLargeText && <ActivityThumbnail activity={activity} size={40} />
-        }
-        trailing={
-          <CheckChip
-            label={t('assign.toggleHomework', { title })}
-            text={t('common.homework')}
-            isChecked={item.isHomework}
-            onPress={() => toggleHomework(item)}
-          />
-        }
-      />
-    );
-  }
+  const selectedInOtherAreas = options.filter(
+    option => option.areaId !== areaId && findItem(option.activity),
+  );
 
   return (
     <>
@@ -134,10 +105,10 @@ export default function ActivityPicker({ studentIds, value, onChange }) {
           />
         )}
       </Card>
-      {value.length > 0 && (
+      {selectedInOtherAreas.length > 0 && (
         <>
           <SectionHeading title={t('assign.selectedTitle')} />
-          <Card isList>{value.map(renderItem)}</Card>
+          <Card isList>{selectedInOtherAreas.map(renderOption)}</Card>
         </>
       )}
     </>

@@ -4,14 +4,14 @@ import { useStore } from 'react-redux';
 import Button from '../../../../components/adult/Button';
 import Dialog from '../../../../components/adult/Dialog';
 import { showToast } from '../../../../components/adult/Toast';
-import { useSave } from '../../../../components/adult/useSave';
+import { useSaveWithToast } from '../../../../components/adult/useFormSubmit';
 import { saveAssignments, selectWeekCopy } from '../../../../state/planning';
 
 /** Copies the previous week into the week of `date`, after a confirmation with the counts. */
 export default function CopyWeekButton({ studentIds, date, today }) {
   const { t } = useTranslation();
   const store = useStore();
-  const save = useSave();
+  const saveWithToast = useSaveWithToast();
   const [counts, setCounts] = useState(null);
   const listCopies = () =>
     selectWeekCopy(store.getState(), { studentIds, date, today });
@@ -30,7 +30,10 @@ export default function CopyWeekButton({ studentIds, date, today }) {
     // A pull may have changed the week while the dialog was open.
     const copies = listCopies();
     setCounts(null);
-    save(saveAssignments(copies), t('assign.copied', { count: copies.length }));
+    saveWithToast(
+      saveAssignments(copies),
+      t('assign.copied', { count: copies.length }),
+    );
   }
 
   return (

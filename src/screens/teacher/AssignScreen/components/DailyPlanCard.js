@@ -4,7 +4,7 @@ import Card from '../../../../components/adult/Card';
 import Dialog from '../../../../components/adult/Dialog';
 import IconButton from '../../../../components/adult/IconButton';
 import ListRow from '../../../../components/adult/ListRow';
-import { useSave } from '../../../../components/adult/useSave';
+import { useSaveWithToast } from '../../../../components/adult/useFormSubmit';
 import Avatar from '../../../../components/Avatar';
 import { getPlanProgress } from '../../../../domain/classSummary';
 import { canMoveAssignment, moveAssignment } from '../../../../domain/planning';
@@ -14,13 +14,13 @@ import AssignmentRow from './AssignmentRow';
 /** One student's `plan` for a day. Each edit is saved at once. `onAdd` is absent on a past day. */
 export default function DailyPlanCard({ student, plan, onAdd }) {
   const { t } = useTranslation();
-  const save = useSave();
+  const saveWithToast = useSaveWithToast();
   const [expandedId, setExpandedId] = useState(null);
   const [removal, setRemoval] = useState(null);
 
   function removeAssignment({ assignment, title }) {
     setRemoval(null);
-    save(deleteAssignment(assignment), t('assign.removed', { title }));
+    saveWithToast(deleteAssignment(assignment), t('assign.removed', { title }));
   }
 
   function requestRemoval(assignment, title) {
@@ -32,7 +32,7 @@ export default function DailyPlanCard({ student, plan, onAdd }) {
   }
 
   const toggleHomework = assignment =>
-    save(
+    saveWithToast(
       saveAssignments([{ ...assignment, isHomework: !assignment.isHomework }]),
     );
 
@@ -69,7 +69,9 @@ export default function DailyPlanCard({ student, plan, onAdd }) {
             }
             onToggleHomework={() => toggleHomework(assignment)}
             onMove={offset =>
-              save(saveAssignments(moveAssignment(plan, index, offset)))
+              saveWithToast(
+                saveAssignments(moveAssignment(plan, index, offset)),
+              )
             }
             onRemove={title => requestRemoval(assignment, title)}
           />
