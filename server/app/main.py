@@ -35,7 +35,7 @@ def create_app(settings: Settings | None = None, job_queue: JobQueue | None = No
     app.state.session_factory = create_session_factory(engine)
     app.state.job_queue = job_queue or CeleryJobQueue(settings)
     app.state.change_listener = change_listener
-    # Decoding a 25-megapixel image takes up to 300 MB, so a process decodes one upload at a time.
+    # Decoding a 25-megapixel image takes up to 400 MB, so a process decodes one upload at a time.
     app.state.decode_limiter = anyio.CapacityLimiter(1)
     app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=settings.trusted_proxies)
     register_error_handlers(app)

@@ -119,6 +119,12 @@ def test_scales_a_large_photo_down_with_its_aspect_ratio(consenting_student):
     assert download_image(consenting_student).size == (2048, 1536)
 
 
+def test_refuses_a_large_image_with_truncated_pixels(consenting_student):
+    content = build_image("PNG", size=(4000, 3000))
+
+    assert consenting_student.upload(content[: len(content) // 2]).status_code == 415
+
+
 def test_keeps_transparency(consenting_student):
     consenting_student.upload(encode_image(Image.new("P", (4, 4)), "PNG", transparency=0))
 

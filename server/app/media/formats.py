@@ -1,5 +1,3 @@
-from io import BytesIO
-
 from app.errors import TooLargeError
 from app.media.audio import is_adts, is_mp4, sanitize_mp4, validate_adts
 from app.media.images import sanitize_image
@@ -16,4 +14,4 @@ def sanitize_media(content: bytes) -> tuple[bytes, str]:
     if is_adts(content):
         validate_adts(content)
         return content, "audio/aac"
-    return sanitize_image(BytesIO(content))
+    return sanitize_image(content)

@@ -1,39 +1,42 @@
-from io import BytesIO
-from typing import BinaryIO
+import subprocess
+import sys
 
-from PIL import Image, ImageOps
+from PIL import Image
 
-from app.errors import TooLargeError, UnsupportedMediaError
+from app.errors import ApiError, TooLargeError, UnavailableError, UnsupportedMediaError
+from app.media import reencoding
 
 MAX_PIXEL_COUNT = 25_000_000
-MAX_STORED_SIZE = (2048, 2048)
-IMAGE_FORMATS = ("JPEG", "PNG", "WEBP")
-LOSSY_QUALITY = 88
+# Decoding takes up to 16 bytes per pixel, so a larger image is decoded in a subprocess.
+MAX_IN_PROCESS_PIXEL_COUNT = 2048 * 2048
 
 
-def reencode_image(image: Image.Image) -> tuple[bytes, str]:
-    # Pillow reports a JPEG with extra frames, which many phone cameras write, as MPO.
-    image_format = image.format if image.format in IMAGE_FORMATS else "JPEG"
-    # With reducing_gap=1, a large JPEG is decoded at reduced size, which bounds memory.
-    image.thumbnail(MAX_STORED_SIZE, reducing_gap=1)
-    ImageOps.exif_transpose(image, in_place=True)
-    output_image = image.convert("RGBA" if image.has_transparency_data else "RGB")
-    output_image.info.clear()
-    output = BytesIO()
-    output_image.save(output, image_format, quality=LOSSY_QUALITY)
-    return output.getvalue(), Image.MIME[image_format]
+def reencode_in_subprocess(content: bytes) -> bytes:
+    command = [sys.executable, "-P", reencoding.__file__]
+    result = subprocess.run(command, input=content, capture_output=True, check=False)
+    if result.returncode < 0:
+        signal_number = -result.returncode
+        raise UnavailableError(f"The image decoder was terminated by signal {signal_number}")
+    result.check_returncode()
+    return result.stdout
 
 
-def sanitize_image(file: BinaryIO) -> tuple[bytes, str]:
+def sanitize_image(content: bytes) -> tuple[bytes, str]:
     """Return the upright image, re-encoded with no metadata, and its content type."""
     too_large_error = TooLargeError(f"The image has more than {MAX_PIXEL_COUNT} pixels")
     try:
-        with Image.open(file, formats=IMAGE_FORMATS) as image:
-            if image.width * image.height <= MAX_PIXEL_COUNT:
-                return reencode_image(image)
+        with reencoding.open_image(content) as image:
+            pixel_count = image.width * image.height
+            content_type = Image.MIME[reencoding.get_output_format(image)]
+        if pixel_count > MAX_PIXEL_COUNT:
+            raise too_large_error
+        if pixel_count > MAX_IN_PROCESS_PIXEL_COUNT:
+            return reencode_in_subprocess(content), content_type
+        return reencoding.reencode_image(content), content_type
+    except ApiError:
+        raise
     except Image.DecompressionBombError:
         raise too_large_error from None
     except Exception:
         # Pillow's decoders raise many unrelated exception types for corrupt input.
         raise UnsupportedMediaError("The file is not valid JPEG, PNG, WebP or AAC") from None
-    raise too_large_error
