@@ -70,7 +70,7 @@ test("the child follows an adult's own task", async ({ device, center }) => {
 for (const { name, tab, task, expectedText } of [
   { name: 'the schedule', tab: '일과표', expectedText: '잠자기' },
   { name: 'a task', tab: '순서', task: '화장실 가기', expectedText: '손 씻기' },
-  { name: 'the safety cards', tab: '안전 카드', expectedText: '119' },
+  { name: 'the safety cards', tab: '안전', expectedText: '119' },
 ]) {
   test(`prints ${name} on one A4 page`, async ({
     device,

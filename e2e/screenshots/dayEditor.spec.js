@@ -34,7 +34,7 @@ test('task editor', async ({ device, center, captureScreen }) => {
 });
 
 test('safety card editor', async ({ device, center, captureScreen }) => {
-  await openDayEditor(device, center.student, '안전 카드');
+  await openDayEditor(device, center.student, '안전');
   await capturePrint(device, captureScreen, 'day-print-safety');
   await device.getButton('길을 잃었어요 고치기').tap();
   await captureScreen(device, 'day-editor-item');

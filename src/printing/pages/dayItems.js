@@ -58,9 +58,14 @@ function getLayout(itemCount, isChecklist) {
   };
 }
 
-function renderTexts({ label, spokenText }, { width, height }) {
-  const fontSize = Math.round(Math.min(Math.max(width * 0.16, 12), 34));
-  const line = spokenText !== label && spokenText;
+function renderTexts(
+  { kind, builtInId, label, spokenText },
+  { width, height },
+) {
+  const fontSize = Math.round(Math.min(Math.max(width * 0.19, 12), 34));
+  // A built-in safety card spells its numbers for the voice, so it prints only its label.
+  const isSpelledForVoice = kind === 'safety' && builtInId;
+  const line = !isSpelledForVoice && spokenText !== label && spokenText;
   return html`<div style="width:${width}px">
     <b
       >${renderFittedText(label, {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme';
+import Icon from '../../Icon';
 import Picture from '../../Picture';
 import Text from '../../Text';
 import Touchable from '../Touchable';
@@ -21,7 +22,7 @@ export default function ItemRow({ item, studentId, onEdit, children }) {
       </Text>
     </>
   );
-  const itemStyle = [styles.item, !isLargeText && styles.label];
+  const itemStyle = [styles.item, !isLargeText && styles.fill];
   return (
     <View style={[styles.row, !isLargeText && styles.inline]}>
       {onEdit ? (
@@ -31,6 +32,7 @@ export default function ItemRow({ item, studentId, onEdit, children }) {
           style={itemStyle}
         >
           {content}
+          <Icon name="pencil" size={16} color="textSecondary" />
         </Touchable>
       ) : (
         <View style={itemStyle}>{content}</View>
@@ -43,7 +45,8 @@ export default function ItemRow({ item, studentId, onEdit, children }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: 8 },
   inline: { flexDirection: 'row', alignItems: 'center' },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 48 },
-  label: { flex: 1 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 48 },
+  fill: { flex: 1 },
+  label: { flexShrink: 1 },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
 });
