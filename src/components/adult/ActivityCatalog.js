@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AREAS } from '../../content/areas';
 import { searchActivities } from '../../domain/activitySearch';
+import { useTheme } from '../../hooks/useTheme';
 import { PAGE_MARGIN } from '../../theme';
 import ActivityThumbnail from './ActivityThumbnail';
 import AreaChips from './AreaChips';
@@ -31,6 +32,7 @@ export default function ActivityCatalog({
   onSelect,
 }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const [query, setQuery] = useState('');
   const [areaId, setAreaId] = useState(ALL_AREAS);
   const groups = useMemo(
@@ -52,8 +54,13 @@ export default function ActivityCatalog({
         <ListRow
           key={activity.id}
           title={activity.title}
-          description={getFirstSentence(activity.guide.goal)}
-          leading={<ActivityThumbnail activity={activity} size={56} />}
+          description={!isLargeText && getFirstSentence(activity.guide.goal)}
+          leading={
+            <ActivityThumbnail
+              activity={activity}
+              size={isLargeText ? 44 : 56}
+            />
+          }
           onPress={() => onSelect(activity)}
         />
       ))}
