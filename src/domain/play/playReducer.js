@@ -80,7 +80,6 @@ function selectOption(play, state, index) {
       selectedOptionId: option.id,
       selections: [...current.selections, option],
       history: [...current.history, option],
-      respondedItemIndex: current.completedItemCount,
       isItemCounted: false,
     },
     0,
@@ -136,7 +135,6 @@ export function createPlayState(play, completedItemCount = 0) {
   return startTurn(play, {
     choiceCount: play.choiceCount,
     completedItemCount,
-    respondedItemIndex: null,
     selections: [],
     history: [],
     scene: EMPTY_SCENE,

@@ -11,6 +11,8 @@ import { createPhraseOption } from './phrases';
 
 /** Long enough for a scan to reach the stop tile while the scene still moves. */
 const PLAY_PAUSE = { pauseMs: 5000 };
+const MIN_SPRITE_COUNT = 5;
+const MAX_SPRITE_COUNT = 15;
 
 const THEMES = [
   { pictureId: 'bubbles', backdropId: 'sky', motion: 'rise', soundId: 'pop' },
@@ -49,6 +51,13 @@ const COMMANDS = [
 ];
 const PLAYER_POSITIONS = { child: 30, mascot: 130 };
 
+/** Each further "more" in a row adds sprites, so that it also shows under reduced motion. */
+function getSpriteCount(options) {
+  const moreCount =
+    options.length - 1 - options.findLastIndex(({ id }) => id !== 'more');
+  return Math.min(MIN_SPRITE_COUNT + 2 * moreCount, MAX_SPRITE_COUNT);
+}
+
 function createStopResponse(text) {
   return createResponse({ text, scene: { isMoving: false } });
 }
@@ -75,19 +84,31 @@ function createControlLevel(
           options.filter(({ id }) => changeIds.includes(id)).length %
             themes.length
         ];
-      const createThemeScene = ({ pictureId, backdropId, motion }, tempo) => ({
+      const createThemeScene = (
+        { pictureId, backdropId, motion },
+        options,
+        tempo,
+      ) => ({
         backdropId,
-        sprites: createSwarmSprites(pictureId, 8, context.random, {
-          motion,
-          tempo,
-        }).map((sprite, index) => ({ ...sprite, id: `${pictureId}-${index}` })),
+        sprites: createSwarmSprites(
+          pictureId,
+          getSpriteCount(options),
+          context.random,
+          {
+            motion,
+            tempo,
+          },
+        ).map((sprite, index) => ({ ...sprite, id: `${pictureId}-${index}` })),
       });
       const theme = getTheme(history);
       const hasNewTheme =
         history.length === 0 || theme !== getTheme(history.slice(0, -1));
       return {
         text: '더 할까요?',
-        scene: { ...(hasNewTheme && createThemeScene(theme)), isMoving: false },
+        scene: {
+          ...(hasNewTheme && createThemeScene(theme, history)),
+          isMoving: false,
+        },
         options: [
           createPhraseOption('more', register),
           createPhraseOption('stop', register),
@@ -114,7 +135,11 @@ function createControlLevel(
             text,
             cues: [{ speech: text }, { sound: nextTheme.soundId }, PLAY_PAUSE],
             scene: {
-              ...createThemeScene(nextTheme, option.tempo),
+              ...createThemeScene(
+                nextTheme,
+                [...history, option],
+                option.tempo,
+              ),
               addedSprites: strip,
             },
           });

@@ -21,8 +21,14 @@ const ACTION_FONT_SIZE = 13;
 /**
  * The adult's part of the player: a coaching `line` and optional `actions`, each
  * `{id, icon, isActive?, onPress}`, whose id is a key of `player.adultBar`.
+ * `children` are further controls, shown below.
  */
-export default function AdultBar({ supportMode, line, actions = [] }) {
+export default function AdultBar({
+  supportMode,
+  line,
+  actions = [],
+  children,
+}) {
   const { t } = useTranslation(undefined, { keyPrefix: 'player.adultBar' });
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -92,6 +98,7 @@ export default function AdultBar({ supportMode, line, actions = [] }) {
           })}
         </View>
       )}
+      {children}
     </AdultRegion>
   );
 }

@@ -2,6 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeepAwake } from '../../../../hooks/useKeepAwake';
 import OpenEndedStage from '../openEnded';
+import SpeechControls from '../openEnded/SpeechControls';
 import AdultBar from './AdultBar';
 import PlayerFrame from './PlayerFrame';
 
@@ -13,6 +14,8 @@ export default function OpenEndedRun({ context, isPaused, onLeave }) {
   const [completedItemCount, setCompletedItemCount] = useState(
     run.completedItemCount,
   );
+  const [attemptedItemIndex, setAttemptedItemIndex] = useState(null);
+  const [isLiveModel, setIsLiveModel] = useState(false);
   const completeItem = useCallback(
     () => setCompletedItemCount(recorder.completeItem()),
     [recorder],
@@ -31,7 +34,16 @@ export default function OpenEndedRun({ context, isPaused, onLeave }) {
       onHelp={() => stageRef.current.help()}
       adultBar={
         supportMode !== 'solo' && (
-          <AdultBar supportMode={supportMode} line={line} />
+          <AdultBar supportMode={supportMode} line={line}>
+            {activity.kind === 'imitate' && (
+              <SpeechControls
+                itemIndex={attemptedItemIndex}
+                isLiveModel={isLiveModel}
+                onLiveModelChange={setIsLiveModel}
+                onObservation={recorder.saveObservation}
+              />
+            )}
+          </AdultBar>
         )
       }
     >
@@ -42,9 +54,9 @@ export default function OpenEndedRun({ context, isPaused, onLeave }) {
         randomSeed={run.randomSeed}
         completedItemCount={completedItemCount}
         isPaused={isPaused}
-        supportMode={supportMode}
+        isLiveModel={isLiveModel}
+        onItemStart={setAttemptedItemIndex}
         onItemComplete={completeItem}
-        onObservation={recorder.saveObservation}
       />
     </PlayerFrame>
   );

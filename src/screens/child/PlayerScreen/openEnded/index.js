@@ -9,7 +9,6 @@ import { selectSettings } from '../../../../state/settings';
 import ChoiceGrid from '../components/ChoiceGrid';
 import PlayCard from './PlayCard';
 import PlayScene from './PlayScene';
-import SpeechAdultBar from './SpeechAdultBar';
 import { usePlay } from './usePlay';
 
 const DONE_VISUAL = createPictureVisual('core_finished');
@@ -22,16 +21,15 @@ export default function OpenEndedStage({
   randomSeed,
   completedItemCount,
   isPaused,
-  supportMode,
+  isLiveModel,
+  onItemStart,
   onItemComplete,
-  onObservation,
   ref,
 }) {
   const { t } = useTranslation();
   const { choiceCount, imageStyle, register, waitSeconds } =
     useSelector(selectSettings);
   const [size, layoutProps] = useLayoutSize();
-  const [isLiveModel, setIsLiveModel] = useState(false);
   const [play] = useState(() =>
     activity.createPlay({
       level,
@@ -63,6 +61,11 @@ export default function OpenEndedStage({
   const isAdultSpeaking =
     isLiveModel && segment?.cues?.some(cue => cue.isModel);
 
+  function selectOption(index) {
+    onItemStart(state.completedItemCount);
+    dispatch({ type: 'select', index });
+  }
+
   function getChoiceStatus(index) {
     if (state.isNamingOptions && index === activeStep) {
       return 'pointed';
@@ -73,57 +76,47 @@ export default function OpenEndedStage({
   }
 
   return (
-    <View style={styles.stage}>
-      <View
-        {...layoutProps}
-        style={[styles.stage, isSideBySide && styles.sideBySide]}
+    <View
+      {...layoutProps}
+      style={[styles.stage, isSideBySide && styles.sideBySide]}
+    >
+      <PlayCard
+        text={
+          isAdultSpeaking
+            ? t('openEnded.liveModelPrompt', { utterance: state.text })
+            : state.text
+        }
+        canShowOtherOptions={
+          !isLocked && state.turn.options.length > options.length
+        }
+        onReplay={replayCues}
+        onStop={() => dispatch({ type: 'stop' })}
+        onShowOtherOptions={() => dispatch({ type: 'showNextPage' })}
+        style={styles.card}
       >
-        <PlayCard
-          text={
-            isAdultSpeaking
-              ? t('openEnded.liveModelPrompt', { utterance: state.text })
-              : state.text
-          }
-          canShowOtherOptions={
-            !isLocked && state.turn.options.length > options.length
-          }
-          onReplay={replayCues}
-          onStop={() => dispatch({ type: 'stop' })}
-          onShowOtherOptions={() => dispatch({ type: 'showNextPage' })}
-          style={styles.card}
-        >
-          <PlayScene
-            scene={state.scene}
-            imageStyle={state.turn.sceneImageStyle}
-            activeStep={state.isNamingOptions ? null : activeStep}
-            isPaused={isPaused}
-          />
-        </PlayCard>
-        {segment?.isChildTurn ? (
-          <ChoiceGrid
-            choices={[
-              { id: 'done', label: t('openEnded.done'), visual: DONE_VISUAL },
-            ]}
-            imageStyle="drawing"
-            disabled={isPaused}
-            onSelect={() => dispatch({ type: 'finishSegment' })}
-          />
-        ) : (
-          <ChoiceGrid
-            choices={options}
-            imageStyle={state.turn.imageStyle}
-            disabled={isPaused || isLocked}
-            getStatus={getChoiceStatus}
-            onSelect={index => dispatch({ type: 'select', index })}
-          />
-        )}
-      </View>
-      {activity.kind === 'imitate' && supportMode !== 'solo' && (
-        <SpeechAdultBar
-          itemIndex={state.respondedItemIndex}
-          isLiveModel={isLiveModel}
-          onLiveModelChange={setIsLiveModel}
-          onObservation={onObservation}
+        <PlayScene
+          scene={state.scene}
+          imageStyle={state.turn.sceneImageStyle}
+          activeStep={state.isNamingOptions ? null : activeStep}
+          isPaused={isPaused}
+        />
+      </PlayCard>
+      {segment?.isChildTurn ? (
+        <ChoiceGrid
+          choices={[
+            { id: 'done', label: t('openEnded.done'), visual: DONE_VISUAL },
+          ]}
+          imageStyle="drawing"
+          disabled={isPaused}
+          onSelect={() => dispatch({ type: 'finishSegment' })}
+        />
+      ) : (
+        <ChoiceGrid
+          choices={options}
+          imageStyle={state.turn.imageStyle}
+          disabled={isPaused || isLocked}
+          getStatus={getChoiceStatus}
+          onSelect={selectOption}
         />
       )}
     </View>

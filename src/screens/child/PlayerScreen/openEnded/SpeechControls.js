@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Touchable from '../../../../components/adult/Touchable';
-import AdultRegion from '../../../../components/selection/AdultRegion';
 import Text from '../../../../components/Text';
 import { useStyles } from '../../../../hooks/useTheme';
 import { ADULT_TARGET_SIZE, RADII } from '../../../../theme';
@@ -33,7 +32,7 @@ function BarButton({ label, isSelected, disabled, onPress }) {
 }
 
 /** Lets an adult note what they heard in item `itemIndex` (null before the first), and speak the model themselves. */
-export default function SpeechAdultBar({
+export default function SpeechControls({
   itemIndex,
   isLiveModel,
   onLiveModelChange,
@@ -50,7 +49,7 @@ export default function SpeechAdultBar({
   }
 
   return (
-    <AdultRegion role="toolbar" style={styles.bar}>
+    <View style={styles.row}>
       {OBSERVATIONS.map(observation => (
         <BarButton
           key={observation}
@@ -68,19 +67,13 @@ export default function SpeechAdultBar({
         isSelected={isLiveModel}
         onPress={() => onLiveModelChange(!isLiveModel)}
       />
-    </AdultRegion>
+    </View>
   );
 }
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
-    bar: {
-      flexDirection: 'row',
-      gap: 3,
-      padding: 3,
-      borderRadius: RADII.medium,
-      backgroundColor: colors.adultBar,
-    },
+    row: { flexDirection: 'row', gap: 4 },
     button: {
       flex: 1,
       alignItems: 'center',
