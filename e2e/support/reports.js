@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
-import { openAdultArea } from './adult';
+import { openAdultTool } from './print';
+
+const HISTORY_TIMEOUT_MS = 90_000;
 
 export const getChart = device =>
   device.page.getByRole('img', { name: /^스스로 성공한 비율 그래프/ });
@@ -7,22 +9,20 @@ export const getChart = device =>
 /** Waits until the open report shows the whole history. */
 export async function waitForReport({ page }) {
   await expect(page.getByText(/^이 기록은 한 상황에서/).last()).toBeAttached();
-  await expect(page.getByText(/지난 기록을 받아 오는 중/)).toHaveCount(0);
+  await expect(page.getByText(/지난 기록을 받아 오는 중/)).toHaveCount(0, {
+    timeout: HISTORY_TIMEOUT_MS,
+  });
 }
 
 /** Signs `teacher` in and opens Analysis. */
 export async function openAnalysis(device, teacher) {
-  await device.signIn(teacher);
-  await openAdultArea(device);
-  await device.getButton('학습 분석').tap();
+  await openAdultTool(device, teacher, '학습 분석');
   await waitForReport(device);
 }
 
 /** Signs `student` in and opens the guardian's report. */
 export async function openGuardianReport(device, student) {
-  await device.signIn(student);
-  await openAdultArea(device);
-  await device.getButton('학습 기록').tap();
+  await openAdultTool(device, student, '학습 기록');
   await waitForReport(device);
 }
 

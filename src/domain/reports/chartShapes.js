@@ -103,16 +103,31 @@ function createPoints({ points }, { colors, selectedIndex }) {
   });
 }
 
-function createValueLabels({ segments, fontSize, plot }, options) {
-  if (!options.hasValueLabels) return [];
-  return segments.flat().map(({ rate, x, y }) =>
-    createText(`${toPercent(rate)}%`, {
-      x,
-      y: y - plot.top < 1.5 * fontSize ? y + 1.7 * fontSize : y - 10,
-      fontSize,
-      fill: options.colors.primary,
-    }),
-  );
+/** Each label has a backing box, which hides the lines that cross it. */
+function createValueLabels(
+  { segments, fontSize, plot, columnWidth },
+  { colors, hasValueLabels },
+) {
+  if (!hasValueLabels) return [];
+  const size = Math.min(fontSize, columnWidth / 2.4);
+  const box = {
+    width: 2.4 * size,
+    height: 1.2 * size,
+    rx: 3,
+    fill: colors.card,
+  };
+  return segments.flat().flatMap(({ rate, x, y }) => {
+    const top = y - plot.top < box.height ? y + 7 : y - 7 - box.height;
+    return [
+      { tag: 'rect', attributes: { ...box, x: x - box.width / 2, y: top } },
+      createText(`${toPercent(rate)}%`, {
+        x,
+        y: top + 0.95 * size,
+        fontSize: size,
+        fill: colors.primary,
+      }),
+    ];
+  });
 }
 
 function getArrowsPath({ left, width, height, hasIncrease, hasDecrease }) {

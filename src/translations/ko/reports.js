@@ -49,7 +49,7 @@ export default {
     title: '도움이 얼마나 필요했나요',
     names: [
       '도움 없이',
-      '다시 듣고',
+      '천천히 들려주면',
       '가리켜 주면',
       '함께 눌러서',
       '반응 없음',
@@ -138,8 +138,8 @@ export default {
   guardian: {
     title: '학습 기록',
     headline: '{{count}}일을 차곡차곡 쌓았어요',
-    summary: '{{period}} 동안 활동을 {{count}}번 끝까지 했어요.',
-    emptyTitle: '곧 첫 기록이 생길 거예요',
+    summary: '활동을 {{count}}번 끝까지 했어요',
+    emptyTitle: '새 기록을 기다리고 있어요',
     emptyMessage:
       '{{period}} 동안 한 활동이 없어요. 오늘 화면에서 활동 하나를 아이와 함께 해 보세요.',
     independence: '스스로 해낸 순간',

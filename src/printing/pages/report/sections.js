@@ -21,7 +21,10 @@ import { renderChart } from './chart';
 import { CARD_INSET } from './styles';
 
 const CARD_WIDTH = BODY_SIZE.width - 2 * CARD_INSET;
-const CHART_HEIGHT = 196;
+const CHART_HEIGHT = 244;
+/** The side-bias notice takes its space from the chart. */
+const NOTICE_HEIGHT = 56;
+const FOLLOW_UP_COUNT = 3;
 const COVER_SIZE = 34;
 const MAX_ACTIVITY_COUNT = 6;
 
@@ -63,7 +66,8 @@ export function renderCounts(report) {
   </div>`;
 }
 
-export function renderTrend({ series, period }) {
+export function renderTrend({ series, period, sideBias }) {
+  const height = CHART_HEIGHT - (sideBias ? NOTICE_HEIGHT : 0);
   const hasLevelChanges = series.some(point => point.levelChanges.length > 0);
   return html`<section class="card">
     <div class="row">
@@ -76,7 +80,7 @@ export function renderTrend({ series, period }) {
           <small>${translate('chart.levelChange')}</small>`
       }
     </div>
-    ${renderChart(series, { width: CARD_WIDTH, height: CHART_HEIGHT })}
+    ${renderChart(series, { width: CARD_WIDTH, height })}
     <small>${translate('print.trendNote')} ${translate('outcomes.note')}</small>
   </section>`;
 }
@@ -150,13 +154,24 @@ export function renderActivities(report) {
   </section>`;
 }
 
-/** The teacher's `comment`, or without one the follow-up of the most played activity. */
+function renderFollowUp({ activity }) {
+  const text = `${activity.title}: ${activity.guide.followUp}`;
+  return renderFittedText(text, {
+    fontSize: 13,
+    width: CARD_WIDTH,
+    height: 17,
+  });
+}
+
+/** The teacher's `comment`, or without one the follow-ups of the most played activities. */
 export function renderClosing(report, comment) {
-  const [{ activity }] = listFrequentActivities(report);
-  const title = translate(comment ? 'print.commentTitle' : 'guardian.atHome');
-  const text = comment || `${activity.title}: ${activity.guide.followUp}`;
+  const content = comment
+    ? renderFittedText(comment, { fontSize: 14, width: CARD_WIDTH, height: 54 })
+    : listFrequentActivities(report)
+        .slice(0, FOLLOW_UP_COUNT)
+        .map(renderFollowUp);
   return html`<section class="card comment">
-    <h2>${title}</h2>
-    ${renderFittedText(text, { fontSize: 14, width: CARD_WIDTH, height: 54 })}
+    <h2>${translate(comment ? 'print.commentTitle' : 'guardian.atHome')}</h2>
+    ${content}
   </section>`;
 }

@@ -62,7 +62,7 @@ export const REPORT_CSS = css`
     white-space: nowrap;
   }
   .name {
-    width: 78px;
+    width: 88px;
   }
   .value {
     width: 38px;

@@ -6,7 +6,6 @@ import Text from '../../../../components/Text';
 import { summarizeParticipation } from '../../../../domain/reports';
 import { useTheme } from '../../../../hooks/useTheme';
 import { RADII } from '../../../../theme';
-import { formatPeriod } from '../../../../translations/reportText';
 
 /** Leads with the days and the finished activities, which do not depend on any outcome. */
 export default function ParticipationCard({ student, report }) {
@@ -22,7 +21,6 @@ export default function ParticipationCard({ student, report }) {
         </Text>
         <Text size={15} color="onPrimary">
           {t('reports.guardian.summary', {
-            period: formatPeriod(report.period),
             count: finishedRunCount,
           })}
         </Text>

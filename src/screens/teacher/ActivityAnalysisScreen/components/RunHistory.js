@@ -18,13 +18,16 @@ function describeRun(run, t) {
   const observations = Object.entries(countSpeechObservations([run]))
     .filter(([, count]) => count > 0)
     .map(([name, count]) => `${t(`openEnded.observations.${name}`)} ${count}`);
-  return [
+  const progress = [
     t('reports.level', { level: run.level }),
     run.endedAt
       ? t('reports.runs.finished')
       : t('reports.runs.partial', { count: run.completedItemCount }),
-    ...observations,
-  ].join(' · ');
+  ];
+  return [progress, observations]
+    .filter(parts => parts.length > 0)
+    .map(parts => parts.join(' · '))
+    .join('\n');
 }
 
 /** The runs of an open-ended activity, and the speech that an adult observed in them. */
