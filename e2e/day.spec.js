@@ -1,4 +1,5 @@
 import { expect, getToday, test } from './support';
+import { createTargetSelector } from './support/accessMethods';
 import { editBuiltInItems, openDayTab } from './support/day';
 import { openAssignedActivity } from './support/player';
 
@@ -149,3 +150,43 @@ test('Talk opens above a task and returns to the same step', async ({
 
   await expect(device.getButton('치약 짜기')).toBeVisible();
 });
+
+test('a switch user checks a step', async ({ device, center, api }) => {
+  await api.updateSettings(center.student, {
+    access: 'switchScan',
+    scanIntervalMs: 700,
+  });
+  await device.signIn(center.student);
+  await expect(device.page.getByTestId('scan-ring')).toBeVisible();
+  const selectByScanning = createTargetSelector(device, 'switchScan');
+
+  await selectByScanning(device.getButton('일과'));
+  await selectByScanning(device.getButton('일어나기 했어요'));
+
+  await expect(device.getButton('지금, 아침 먹기')).toBeVisible();
+});
+
+for (const { reducedMotion, isMoving } of [
+  { reducedMotion: 'no-preference', isMoving: true },
+  { reducedMotion: 'reduce', isMoving: false },
+]) {
+  test(`bubbles ${isMoving ? 'rise' : 'stand still'} with reduced motion set to ${reducedMotion}`, async ({
+    device,
+    center,
+  }) => {
+    const { page } = device;
+    await page.emulateMedia({ reducedMotion });
+    await page.clock.install();
+    await device.restart();
+    await openDayTab(device, center.student, '쉬기');
+    await device.selectTarget('비눗방울');
+    await expect(device.getButton('돌아가기')).toBeVisible();
+    const getBubbleY = async () =>
+      (await page.locator('svg').last().boundingBox()).y;
+    const startY = await getBubbleY();
+
+    await page.clock.runFor(500);
+
+    expect((await getBubbleY()) !== startY).toBe(isMoving);
+  });
+}

@@ -1,6 +1,10 @@
 import { expect, test } from '../support';
 import { editBuiltInItems, openDayTab } from '../support/day';
-import { openAssignedActivity } from '../support/player';
+import {
+  assignActivity,
+  MATCH_ACTIVITY,
+  openAssignedActivity,
+} from '../support/player';
 
 const CHILD_SCREEN = { isChildScreen: true };
 const HIDDEN = { isHidden: true };
@@ -103,4 +107,49 @@ test('a break from the player', async ({
   await captureScreen(device, 'day-breaks-from-player', CHILD_SCREEN);
   await device.selectTarget('파도');
   await captureScreen(device, 'day-break-from-player', CHILD_SCREEN);
+});
+
+test('the timer in the player', async ({
+  device,
+  center,
+  api,
+  captureScreen,
+}) => {
+  await api.updateSettings(center.student, {
+    choiceCount: 5,
+    parentMode: true,
+  });
+  await assignActivity(api, center, { activityId: MATCH_ACTIVITY.id });
+  await openDayTab(device, center.student, '타이머');
+  await device.selectTarget('놀기 10분');
+  await device.selectTarget('오늘');
+  await captureScreen(device, 'day-timer-today', CHILD_SCREEN);
+  await device.selectTarget(new RegExp(MATCH_ACTIVITY.title));
+  await captureScreen(device, 'day-timer-player', CHILD_SCREEN);
+});
+
+test("an adult's own long texts", async ({
+  device,
+  center,
+  api,
+  captureScreen,
+}) => {
+  const label = '언어 치료실에서 선생님과 그림책 읽기';
+  await api.pushRecords(center.teacher, {
+    scheduleItems: ['schedule', 'sensory'].map(kind => ({
+      id: `own-${kind}`,
+      studentId: center.student.id,
+      kind,
+      order: -1,
+      label,
+      imageRef: 'picture:open_book',
+      isHidden: false,
+    })),
+  });
+  await openDayTab(device, center.student);
+  await expect(device.getButton(label)).toBeVisible();
+  await captureScreen(device, 'day-schedule-own', CHILD_SCREEN);
+  await device.selectTarget('쉬기');
+  await device.selectTarget(label);
+  await captureScreen(device, 'day-break-own', CHILD_SCREEN);
 });

@@ -3,6 +3,7 @@
  * `builtInId` (null for an adult's own item) and `isTyped` (it has an adult's text).
  */
 import { createPictureRef } from './mediaRefs';
+import { normalizeTypedText } from './typedText';
 
 /** Shown for an adult's own item that has no picture, such as after consent is withdrawn. */
 const DEFAULT_PICTURE_IDS = {
@@ -102,9 +103,9 @@ export function createItemRecord(item, studentId) {
     studentId,
     kind: item.kind,
     order: item.order,
-    label: item.label.trim(),
+    label: normalizeTypedText(item.label),
     imageRef: item.imageRef ?? null,
-    spokenText: item.spokenText?.trim() || null,
+    spokenText: normalizeTypedText(item.spokenText ?? '') || null,
     parentId: item.parentId ?? null,
     date: item.date ?? null,
     isHidden: item.isHidden ?? false,

@@ -1,3 +1,4 @@
+import { createTimer } from '../domain/timer';
 import { selectActiveStudentId } from './account';
 import { freePlayTimerChanged } from './freePlay';
 import { selectPreference, setPreference } from './preferences';
@@ -12,7 +13,7 @@ export function selectTimer(state) {
     : state.freePlay.timer;
 }
 
-export const setTimer = timer => (dispatch, getState) => {
+const setTimer = timer => (dispatch, getState) => {
   const studentId = selectActiveStudentId(getState());
   return dispatch(
     studentId
@@ -20,6 +21,9 @@ export const setTimer = timer => (dispatch, getState) => {
       : freePlayTimerChanged(timer),
   );
 };
+
+/** `options` are those of `createTimer`. */
+export const startTimer = options => setTimer(createTimer(options, Date.now()));
 
 /**
  * Applies `transition(timer, nowMs)`, and returns the new timer if it changed. Timers use

@@ -50,6 +50,17 @@ export function measureTexts(elements) {
     return bounds;
   }
 
+  /** Leaves out the lines that are scrolled beyond the edge of their list. */
+  function listVisibleLines(node) {
+    const viewport = listAncestors(node.parentElement)
+      .find(item => /auto|scroll/.test(getComputedStyle(item).overflowY))
+      ?.getBoundingClientRect();
+    return getLineRects(node).filter(
+      line =>
+        !viewport || (line.bottom > viewport.top && line.top < viewport.bottom),
+    );
+  }
+
   function listBrokenWords(node) {
     return [...node.data.matchAll(/[가-힣]+/g)]
       .filter(({ 0: word, index }) => {
@@ -67,6 +78,7 @@ export function measureTexts(elements) {
         .map(node => ({
           text: node.data.trim().slice(0, 40),
           lines: getLineRects(node),
+          visibleLines: listVisibleLines(node),
           bounds: getBounds(element),
           brokenWords: listBrokenWords(node),
           color: getComputedStyle(element).color,
@@ -112,8 +124,10 @@ export function findOverlapProblems(texts) {
     texts
       .slice(index + 1)
       .filter(second =>
-        first.lines.some(line =>
-          second.lines.some(otherLine => isIntersecting(line, otherLine)),
+        first.visibleLines.some(line =>
+          second.visibleLines.some(otherLine =>
+            isIntersecting(line, otherLine),
+          ),
         ),
       )
       .map(second => `texts overlap: ${first.text} / ${second.text}`),

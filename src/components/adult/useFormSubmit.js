@@ -19,16 +19,16 @@ export function useSaveWithToast() {
   };
 }
 
-/** `submitForm(thunk, message)` saves and leaves the screen. A write that failed is retried from memory. */
+/** `submitForm(thunk, message, leaveScreen?)` saves, then leaves. A write that failed is retried from memory. */
 export function useFormSubmit() {
   const navigation = useNavigation();
   const saveWithToast = useSaveWithToast();
   const [isSubmitting, setSubmitting] = useState(false);
 
-  async function submitForm(thunk, message) {
+  async function submitForm(thunk, message, leaveScreen = leaveAfterSave) {
     setSubmitting(true);
     await saveWithToast(thunk, message);
-    leaveAfterSave(navigation);
+    leaveScreen(navigation);
   }
 
   return { submitForm, isSubmitting };

@@ -51,7 +51,6 @@ export default {
     hiddenTitle: '뺀 항목',
     restore: '{{label}} 다시 넣기',
     delete: '{{label}} 완전히 지우기',
-    deleteTitle: '완전히 지울까요?',
     deleteMessage:
       '‘{{label}}’ 항목이 모든 기기에서 지워지고 되돌릴 수 없어요.',
   },

@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { listSiblings, moveItem } from '../../../domain/scheduleItems';
 import {
   deleteOwnItem,
@@ -9,10 +8,10 @@ import {
 } from '../../../state/schedule';
 import Text from '../../Text';
 import Card from '../Card';
-import Dialog from '../Dialog';
+import DeleteButton from '../DeleteButton';
 import EmptyState from '../EmptyState';
 import IconButton from '../IconButton';
-import { showToast } from '../Toast';
+import { useSaveWithToast } from '../useFormSubmit';
 import ItemRow from './ItemRow';
 
 /**
@@ -21,29 +20,14 @@ import ItemRow from './ItemRow';
  */
 export default function ItemListEditor({ studentId, kind, parentId, onEdit }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const [itemToDelete, setItemToDelete] = useState(null);
+  const saveWithToast = useSaveWithToast();
   const items = useSelector(state => selectScheduleItems(state, studentId));
   const siblings = listSiblings(items, kind, parentId);
   const visibleItems = siblings.filter(item => !item.isHidden);
   const hiddenItems = siblings.filter(item => item.isHidden);
 
-  async function applyChange(thunk, successMessage) {
-    const { isStored } = await dispatch(thunk);
-    if (!isStored) {
-      showToast(t('common.saveFailed'), 'error');
-    } else if (successMessage) {
-      showToast(successMessage, 'info');
-    }
-  }
-
   const saveChanges = (changedItems, successMessage) =>
-    applyChange(saveItems(studentId, changedItems), successMessage);
-
-  function deleteItem() {
-    applyChange(deleteOwnItem(studentId, itemToDelete));
-    setItemToDelete(null);
-  }
+    saveWithToast(saveItems(studentId, changedItems), successMessage);
 
   const renderAction = (action, item, buttonProps) => (
     <IconButton
@@ -84,12 +68,14 @@ export default function ItemListEditor({ studentId, kind, parentId, onEdit }) {
 
   const renderHiddenItem = item => (
     <ItemRow key={item.id} item={item} studentId={studentId}>
-      {!item.builtInId &&
-        renderAction('delete', item, {
-          icon: 'trash-outline',
-          color: 'error',
-          onPress: () => setItemToDelete(item),
-        })}
+      {!item.builtInId && (
+        <DeleteButton
+          isPlain
+          label={t('dayEditor.list.delete', { label: item.label })}
+          message={t('dayEditor.list.deleteMessage', { label: item.label })}
+          onDelete={() => saveWithToast(deleteOwnItem(studentId, item))}
+        />
+      )}
       {renderAction('restore', item, {
         icon: 'add-circle-outline',
         color: 'primary',
@@ -115,18 +101,6 @@ export default function ItemListEditor({ studentId, kind, parentId, onEdit }) {
         <Card isList title={t('dayEditor.list.hiddenTitle')}>
           {hiddenItems.map(renderHiddenItem)}
         </Card>
-      )}
-      {itemToDelete && (
-        <Dialog
-          title={t('dayEditor.list.deleteTitle')}
-          message={t('dayEditor.list.deleteMessage', {
-            label: itemToDelete.label,
-          })}
-          confirmLabel={t('common.delete')}
-          isDestructive
-          onConfirm={deleteItem}
-          onCancel={() => setItemToDelete(null)}
-        />
       )}
     </>
   );

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import Button from '../../../components/adult/Button';
 import Card from '../../../components/adult/Card';
-import DiscardGuard, {
-  leaveAfterSave,
-} from '../../../components/adult/DiscardGuard';
+import DiscardGuard from '../../../components/adult/DiscardGuard';
 import PicturePicker from '../../../components/adult/PicturePicker';
 import TextField from '../../../components/adult/TextField';
 import { showToast } from '../../../components/adult/Toast';
+import { useFormSubmit } from '../../../components/adult/useFormSubmit';
 import {
   MAX_LABEL_LENGTH,
   MAX_SPOKEN_TEXT_LENGTH,
@@ -23,7 +22,7 @@ import { saveItems, selectScheduleItems } from '../../../state/schedule';
 export default function DayItemEditorScreen({ navigation, route }) {
   const { studentId, kind, parentId, itemId } = route.params;
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const { submitForm, isSubmitting } = useFormSubmit();
   const { speech, createId } = useServices();
   const items = useSelector(state => selectScheduleItems(state, studentId));
   const [openedItem] = useState(() => items.find(({ id }) => id === itemId));
@@ -47,25 +46,23 @@ export default function DayItemEditorScreen({ navigation, route }) {
   const changeFields = fields =>
     setChanges(current => ({ ...current, ...fields }));
 
-  async function saveItem() {
+  function saveItem() {
     setSubmitted(true);
-    if (!label || !item.imageRef) {
+    if (!item.imageRef) {
       return;
     }
-    const { isStored } = await dispatch(saveItems(studentId, [item]));
-    if (!isStored) {
-      showToast(t('common.saveFailed'), 'error');
+    if (!label) {
+      // With large text the field's own error is below the visible area.
+      showToast(t('dayEditor.item.labelRequired'), 'error');
       return;
     }
-    showToast(t('dayEditor.item.saved'));
-    if (!navigation.isFocused()) {
-      return;
-    }
-    if (kind === 'task' && !itemId) {
+    const openSteps = () =>
       navigation.replace(ROUTES.dayTaskEditor, { studentId, itemId: item.id });
-    } else {
-      leaveAfterSave(navigation);
-    }
+    submitForm(
+      saveItems(studentId, [item]),
+      t('dayEditor.item.saved'),
+      kind === 'task' && !itemId ? openSteps : undefined,
+    );
   }
 
   const getError = (isMissing, key) =>
@@ -74,7 +71,13 @@ export default function DayItemEditorScreen({ navigation, route }) {
   return (
     <AdultScreen
       title={t(`dayEditor.kinds.${kind}.${itemId ? 'edit' : 'add'}`)}
-      footer={<Button label={t('common.save')} onPress={saveItem} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={isSubmitting}
+          onPress={saveItem}
+        />
+      }
     >
       <Card>
         <PicturePicker

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import ItemLabel from '../../../../components/child/ItemLabel';
 import PopIn from '../../../../components/child/PopIn';
-import TurnBadge from '../../../../components/child/TurnBadge';
 import Picture from '../../../../components/Picture';
-import Selectable from '../../../../components/selection/Selectable';
 import Text from '../../../../components/Text';
 import { formatRemainingTime } from '../../../../domain/timer';
 import {
@@ -12,24 +9,43 @@ import {
   useFollowingStep,
 } from '../../../../hooks/useDaySchedule';
 import { useRemainingTime } from '../../../../hooks/useRemainingTime';
-import { useServices } from '../../../../hooks/useServices';
 import { useStyles } from '../../../../hooks/useTheme';
 import { RADII } from '../../../../theme';
+import NextStepCard from './NextStepCard';
 import TimerControls, { CONTROLS_HEIGHT } from './TimerControls';
 import TimerDisc from './TimerDisc';
 
 const GAP = 12;
 const TIME_HEIGHT = 50;
 const NEXT_HEIGHT = 76;
-const NEXT_PICTURE_SIZE = 56;
-const SIDE_WIDTH = 300;
-/** The width of the Next row that is not its label. */
-const NEXT_MARGIN = 190;
+const NEXT_WIDTH_RATIO = 0.22;
+const SIDE_WIDTH = 250;
+
+function getLayout(width, height) {
+  if (width > height * 1.3) {
+    const nextWidth = width * NEXT_WIDTH_RATIO;
+    return {
+      isRow: true,
+      discSize: Math.min(
+        height - 2 * GAP,
+        width - nextWidth - SIDE_WIDTH - 5 * GAP,
+      ),
+      nextSize: { width: nextWidth, height },
+    };
+  }
+  return {
+    isRow: false,
+    discSize: Math.min(
+      height - NEXT_HEIGHT - TIME_HEIGHT - CONTROLS_HEIGHT - 5 * GAP,
+      width - 4 * GAP,
+    ),
+    nextSize: { width, height: NEXT_HEIGHT },
+  };
+}
 
 /** The shrinking disc, which becomes the next picture when the timer ends. */
 export default function ActiveTimer({ timer, width, height }) {
   const { t } = useTranslation();
-  const { speech } = useServices();
   const styles = useStyles(createStyles);
   const remainingMs = useRemainingTime(timer);
   const { steps } = useDaySchedule();
@@ -37,17 +53,10 @@ export default function ActiveTimer({ timer, width, height }) {
   const step = steps.find(({ id }) => id === timer.stepId);
   const isEnded = timer.status === 'ended';
   const time = formatRemainingTime(remainingMs);
-  const cardHeight = height - NEXT_HEIGHT - GAP;
-  const isRow = width > cardHeight * 1.4;
-  const discSize = isRow
-    ? Math.min(cardHeight - 3 * GAP, width - SIDE_WIDTH - 4 * GAP)
-    : Math.min(
-        cardHeight - TIME_HEIGHT - CONTROLS_HEIGHT - 4 * GAP,
-        width - 4 * GAP,
-      );
+  const { isRow, discSize, nextSize } = getLayout(width, height);
   const discStyle = { width: discSize, height: discSize };
   return (
-    <View style={styles.stage}>
+    <View style={[styles.stage, isRow && styles.row]}>
       <View style={[styles.card, isRow && styles.row]}>
         {isEnded ? (
           <PopIn style={[styles.endedDisc, discStyle]}>
@@ -88,24 +97,12 @@ export default function ActiveTimer({ timer, width, height }) {
           <TimerControls status={timer.status} />
         </View>
       </View>
-      <Selectable
-        label={t('day.turnLabel', { turn: t('day.next'), label: next.label })}
-        onSelect={() =>
-          speech.speak(t('day.nextSpeech', { label: next.label }))
-        }
-        style={[styles.next, isEnded && styles.endedNext]}
-      >
-        <TurnBadge turn="next" />
-        <Picture imageRef={next.imageRef} size={NEXT_PICTURE_SIZE} />
-        <ItemLabel
-          item={next}
-          size={22}
-          numberOfLines={2}
-          fitWidth={width - NEXT_MARGIN}
-          fitHeight={NEXT_HEIGHT - GAP}
-          style={styles.nextLabel}
-        />
-      </Selectable>
+      <NextStepCard
+        step={next}
+        isDue={isEnded}
+        isColumn={isRow}
+        {...nextSize}
+      />
     </View>
   );
 }
@@ -131,15 +128,4 @@ const createStyles = ({ colors, surface, outline }) =>
     side: { width: SIDE_WIDTH, alignItems: 'center', gap: 6 },
     time: { height: TIME_HEIGHT, justifyContent: 'center' },
     digits: { fontVariant: ['tabular-nums'] },
-    next: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 14,
-      height: NEXT_HEIGHT,
-      paddingHorizontal: 16,
-      borderRadius: RADII.large,
-      ...surface,
-    },
-    endedNext: { borderWidth: 4, borderColor: colors.violet },
-    nextLabel: { flexShrink: 1 },
   });

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import PagedGrid from '../../../../components/child/PagedGrid';
 import { TIMER_PRESETS } from '../../../../content/routines/timerPresets';
-import { createTimer } from '../../../../domain/timer';
 import { useDaySchedule } from '../../../../hooks/useDaySchedule';
 import { useServices } from '../../../../hooks/useServices';
-import { setTimer } from '../../../../state/timer';
+import { startTimer } from '../../../../state/timer';
 import MinutePicker from './MinutePicker';
 import PresetTile from './PresetTile';
 
@@ -18,13 +17,9 @@ export default function TimerSetup({ width, height }) {
   const { now } = useDaySchedule();
   const isRow = width > height * 1.2;
 
-  function startTimer({ minutes, pictureId }) {
+  function startCountdown({ minutes, pictureId }) {
     speech.speak(t('day.timer.startSpeech', { count: minutes }));
-    dispatch(
-      setTimer(
-        createTimer({ minutes, pictureId, stepId: now?.id }, Date.now()),
-      ),
-    );
+    dispatch(startTimer({ minutes, pictureId, stepId: now?.id }));
   }
 
   return (
@@ -38,13 +33,13 @@ export default function TimerSetup({ width, height }) {
         renderItem={(preset, size) => (
           <PresetTile
             preset={preset}
-            onSelect={() => startTimer(preset)}
+            onSelect={() => startCountdown(preset)}
             {...size}
           />
         )}
       />
       <MinutePicker
-        onStart={minutes => startTimer({ minutes })}
+        onStart={minutes => startCountdown({ minutes })}
         style={isRow && styles.sidePicker}
       />
     </View>

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import Button from '../../../../components/adult/Button';
-import { showToast } from '../../../../components/adult/Toast';
+import { useSaveWithToast } from '../../../../components/adult/useFormSubmit';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
 import { useDaySchedule } from '../../../../hooks/useDaySchedule';
@@ -20,7 +20,7 @@ const NOW_NEXT_STACK = [ROUTES.today, ROUTES.schedule, ROUTES.nowNext];
 /** Sets today's Now/Next pair with two taps. The pair is saved as soon as both slots are filled. */
 export default function PairEditor({ studentId }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const saveWithToast = useSaveWithToast();
   const navigation = useNavigation();
   const isActiveChild = useSelector(selectActiveStudentId) === studentId;
   const { date, steps } = useDaySchedule(studentId);
@@ -30,14 +30,9 @@ export default function PairEditor({ studentId }) {
   const [slotIndex, setSlotIndex] = useState(0);
   const entries = hasPair ? pair : draft;
 
-  async function savePair(nextEntries) {
+  function savePair(nextEntries) {
     setDraft([]);
-    const { isStored } = await dispatch(
-      setAdultPair(studentId, nextEntries, date),
-    );
-    if (!isStored) {
-      showToast(t('common.saveFailed'), 'error');
-    }
+    saveWithToast(setAdultPair(studentId, nextEntries, date));
   }
 
   function fillSlot(entry) {
