@@ -98,6 +98,9 @@ test('continues a session with its notes and activities after the app is killed 
   await getNotesField(device).fill(NOTES);
   await device.getButton('아이 화면으로').tap();
   await answerOneItem(device, 2);
+  await openAdultArea(device);
+  // This line is read from the database, so the earlier writes have been committed.
+  await expect(device.getButton(/오늘 한 활동: 같은 그림 찾기/)).toBeVisible();
 
   await device.restart();
   await openAdultArea(device);
@@ -124,7 +127,7 @@ test('keeps child screens working after a 401, and sends the queue after a new s
   await queryDatabase('DELETE FROM devices WHERE profile_id = $1', [
     center.teacher.id,
   ]);
-  await device.restart();
+  await answerOneItem(device, 2);
   await expect(device.getButton('어른, 다시 로그인해야 해요')).toBeVisible();
 
   await answerOneItem(device, 2);
@@ -134,5 +137,5 @@ test('keeps child screens working after a 401, and sends the queue after a new s
   await device.getButton('다시 로그인').tap();
   await device.signIn(center.teacher);
   await expect(device.getButton('어른')).toBeVisible();
-  await expect.poll(() => listTrials(api, center.student)).toHaveLength(1);
+  await expect.poll(() => listTrials(api, center.student)).toHaveLength(2);
 });

@@ -22,3 +22,11 @@ export function listWeekDates(date) {
     addDays(weekStart, index),
   );
 }
+
+/** Returns the dates in the week of `weekDate` that fall on the same weekdays as `dates`. */
+export function moveToWeek(dates, weekDate) {
+  const weekdays = dates.map(date => dayjs(date).day());
+  return listWeekDates(weekDate).filter(date =>
+    weekdays.includes(dayjs(date).day()),
+  );
+}

@@ -4,7 +4,11 @@ import {
   planAssignments,
   planWeekCopy,
 } from '../../src/domain/planning';
-import { getWeekStart, listWeekDates } from '../../src/domain/weeks';
+import {
+  getWeekStart,
+  listWeekDates,
+  moveToWeek,
+} from '../../src/domain/weeks';
 
 const MONDAY = '2027-01-11';
 const studentId = 'student';
@@ -25,6 +29,13 @@ describe('weeks', () => {
     'starts the week of %s on Monday',
     date => expect(getWeekStart(date)).toBe(MONDAY),
   );
+
+  it('moves dates to the same weekdays of another week', () => {
+    expect(moveToWeek([MONDAY, '2027-01-17'], '2027-01-20')).toEqual([
+      '2027-01-18',
+      '2027-01-24',
+    ]);
+  });
 
   it('lists a week across a year boundary', () => {
     const dates = listWeekDates('2027-01-01');

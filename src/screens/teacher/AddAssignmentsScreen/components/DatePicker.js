@@ -8,11 +8,15 @@ import {
   toggleGroup,
   toggleValue,
 } from '../../../../domain/lists';
-import { listWeekDates, WEEKDAY_COUNT } from '../../../../domain/weeks';
+import {
+  listWeekDates,
+  moveToWeek,
+  WEEKDAY_COUNT,
+} from '../../../../domain/weeks';
 import { useAssignments } from '../../../../hooks/useAssignments';
 import { useToday } from '../../../../hooks/useToday';
 
-/** Selects dates from today on, across any number of weeks. */
+/** Selects dates of one week, from today on. The selected weekdays follow a change of week. */
 export default function DatePicker({ studentIds, value, onChange }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -21,6 +25,12 @@ export default function DatePicker({ studentIds, value, onChange }) {
   const weekdays = listWeekDates(weekDate)
     .slice(0, WEEKDAY_COUNT)
     .filter(date => date >= today);
+
+  function changeWeek(newWeekDate) {
+    setWeekDate(newWeekDate);
+    onChange(moveToWeek(value, newWeekDate).filter(date => date >= today));
+  }
+
   return (
     <>
       <SectionHeading title={t('assign.datesTitle')}>
@@ -39,7 +49,7 @@ export default function DatePicker({ studentIds, value, onChange }) {
         selectedDates={value}
         assignments={assignments}
         onSelectDate={date => onChange(toggleValue(value, date))}
-        onChangeWeek={setWeekDate}
+        onChangeWeek={changeWeek}
       />
     </>
   );
