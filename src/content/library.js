@@ -60,14 +60,14 @@ export function createTileLibrary(wordBoard) {
 
 function createRoutineSection(id, label, items) {
   const entries = items.map(item => ({
-    id: item.pictureId,
+    id: `${id}:${item.id}`,
     label: item.label,
     imageRef: createPictureRef(item.pictureId),
   }));
   return { id, label, entries };
 }
 
-/** The pictures of the words, then those of the routines. An entry's id is its picture id. */
+/** The pictures of the words, then those of the routines. */
 export function createPictureLibrary() {
   const sections = [
     ...TASKS.map(task => createRoutineSection(task.id, task.label, task.steps)),

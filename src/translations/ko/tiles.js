@@ -17,16 +17,16 @@ export default {
     deleteMessage: '‘{{text}}’ 문장이 모든 기기에서 지워지고 되돌릴 수 없어요.',
   },
   wordClasses: {
-    thing: { label: '사물', hint: '‘젤리를 먹어요’처럼 말해요.' },
+    thing: { label: '사물 이름', hint: '‘젤리를 먹어요’처럼 말해요.' },
     person: {
-      label: '사람',
+      label: '사람 이름',
       hint: '‘이모가 와요’, ‘이모랑 놀아요’처럼 말해요.',
     },
     location: {
-      label: '장소',
+      label: '장소 이름',
       hint: '‘수영장에 가요’, ‘수영장에서 놀아요’처럼 말해요.',
     },
-    tool: { label: '도구', hint: '‘색연필로 그려요’처럼 말해요.' },
+    tool: { label: '도구 이름', hint: '‘색연필로 그려요’처럼 말해요.' },
     phrase: {
       label: '통째로 말하기',
       hint: '‘한 번 더 해 주세요’처럼 적은 그대로 말해요.',

@@ -17,7 +17,7 @@ import LibraryTile from './LibraryTile';
 import SearchField from './SearchField';
 
 const GAP = 8;
-const MIN_TILE_WIDTH = 78;
+const MIN_TILE_WIDTH = 72;
 
 /** Splits each section into rows of `columnCount` entries. Its first row carries its label. */
 function createRows(sections, columnCount) {

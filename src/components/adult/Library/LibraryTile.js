@@ -48,6 +48,7 @@ function LibraryTile({
       <Text
         variant="label"
         size={13}
+        maxScale={1.4}
         align="center"
         numberOfLines={2}
         fitWidth={innerWidth}
