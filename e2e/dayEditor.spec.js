@@ -1,13 +1,17 @@
 import { expect, test } from './support';
 import { openDayEditor } from './support/day';
-
-const getField = (device, name) =>
-  device.page.getByRole('textbox', { name, exact: true });
+import {
+  createPhotoFile,
+  getTextbox,
+  pickPhoto,
+  waitForMediaStatus,
+  waitForRecord,
+} from './support/media';
 
 async function addItem(device, addLabel, word) {
   await device.getButton(addLabel).tap();
   await device.getButton('그림 고르기').tap();
-  await getField(device, '낱말로 찾기').fill(word);
+  await getTextbox(device, '낱말로 찾기').fill(word);
   await device.getButton(word).first().tap();
   await device.getButton('저장').tap();
 }
@@ -27,7 +31,7 @@ test("a guardian's schedule edits reach another device", async ({
   await device.getButton('일어나기 빼기').tap();
   await device.getButton('이 닦기 위로').tap();
   await device.getButton('아침 먹기 고치기').tap();
-  await getField(device, '이름').fill('  시리얼 먹기 ');
+  await getTextbox(device, '이름').fill('  시리얼 먹기 ');
   await device.getButton('저장').tap();
 
   const secondDevice = await openDevice({ name: 'second' });
@@ -65,6 +69,31 @@ test("the child follows an adult's own task", async ({ device, center }) => {
   await device.selectTarget('가방');
 
   await expect.poll(device.getSpokenTexts).toContain('가방. 연필');
+});
+
+test("deleting an adult's own step deletes its photo on the server", async ({
+  device,
+  center,
+  api,
+}) => {
+  const { student } = center;
+  await api.setConsent(student, true);
+  await openDayEditor(device, student);
+  await device.getButton('일과 추가').tap();
+  await pickPhoto(device, await createPhotoFile());
+  await expect(
+    device.page.getByTestId('current-picture').locator('img'),
+  ).toBeAttached();
+  await getTextbox(device, '이름').fill('치료실');
+  await device.getButton('저장').tap();
+  const { imageRef } = await waitForRecord(api, student, 'scheduleItems');
+  await waitForMediaStatus(api, student, imageRef, 200);
+
+  await device.getButton('치료실 빼기').tap();
+  await device.getButton('치료실 완전히 지우기').tap();
+  await device.getButton('삭제').tap();
+
+  await waitForMediaStatus(api, student, imageRef, 404);
 });
 
 for (const { name, tab, task, expectedText } of [

@@ -1,6 +1,6 @@
 import { BUILT_IN_ITEMS } from '../../src/content/routines/builtInItems';
 import { createItemRecord } from '../../src/domain/scheduleItems';
-import { openAdultArea } from './adult';
+import { openGuardianTool } from './media';
 
 /** Signs `student` in and opens a tab of the day section. */
 export async function openDayTab(device, student, tabLabel) {
@@ -20,8 +20,6 @@ export function editBuiltInItems(api, { teacher, student }, isEdited, changes) {
 
 /** Signs `student` in and opens a tab of the Day Editor through the gate. */
 export async function openDayEditor(device, student, tabLabel) {
-  await device.signIn(student);
-  await openAdultArea(device);
-  await device.getButton('일과 꾸미기').tap();
+  await openGuardianTool(device, student, '일과 꾸미기');
   if (tabLabel) await device.getButton(tabLabel).tap();
 }

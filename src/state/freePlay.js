@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { serviceEvents } from './serviceEvents';
+import { isProfileChange } from './serviceEvents';
 
 const initialState = { timer: null, completions: [] };
 
@@ -19,7 +19,7 @@ const slice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(serviceEvents.profileClosed, () => initialState),
+    builder.addMatcher(isProfileChange, () => initialState),
 });
 
 export const { freePlayTimerChanged, freePlayCompletionChanged } =
