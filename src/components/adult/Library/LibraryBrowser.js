@@ -1,6 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   isBlankQuery,
   listEntries,
@@ -18,6 +24,7 @@ import SearchField from './SearchField';
 
 const GAP = 8;
 const MIN_TILE_WIDTH = 72;
+const MIN_TABLET_SIZE = 600;
 
 /** Splits each section into rows of `columnCount` entries. Its first row carries its label. */
 function createRows(sections, columnCount) {
@@ -33,7 +40,21 @@ function createRows(sections, columnCount) {
   );
 }
 
-function CategoryChips({ categories, categoryId, onChange }) {
+function CategoryChips({ categories, categoryId, isWrapped, onChange }) {
+  const chips = categories.map(({ id, label, pictureId }) => (
+    <Chip
+      key={id}
+      label={label}
+      leading={
+        <Picture pictureId={pictureId} imageStyle="realistic" size={22} />
+      }
+      isSelected={id === categoryId}
+      onPress={() => onChange(id)}
+    />
+  ));
+  if (isWrapped) {
+    return <View style={styles.wrappedChips}>{chips}</View>;
+  }
   return (
     <ScrollView
       horizontal
@@ -42,17 +63,7 @@ function CategoryChips({ categories, categoryId, onChange }) {
       style={styles.chipScroller}
       contentContainerStyle={styles.chips}
     >
-      {categories.map(({ id, label, pictureId }) => (
-        <Chip
-          key={id}
-          label={label}
-          leading={
-            <Picture pictureId={pictureId} imageStyle="realistic" size={22} />
-          }
-          isSelected={id === categoryId}
-          onPress={() => onChange(id)}
-        />
-      ))}
+      {chips}
     </ScrollView>
   );
 }
@@ -70,6 +81,8 @@ export default function LibraryBrowser({
   const { t } = useTranslation();
   const { textScale } = useTheme();
   const [size, layoutProps] = useLayoutSize();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const isTablet = Math.min(windowWidth, windowHeight) >= MIN_TABLET_SIZE;
   const [query, setQuery] = useState('');
   const [categoryId, setCategoryId] = useState(null);
   const category =
@@ -147,6 +160,7 @@ export default function LibraryBrowser({
         <CategoryChips
           categories={categories}
           categoryId={category.id}
+          isWrapped={isTablet}
           onChange={setCategoryId}
         />
       )}
@@ -158,6 +172,7 @@ export default function LibraryBrowser({
 const styles = StyleSheet.create({
   browser: { flex: 1, gap: 10 },
   chipScroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PAGE_MARGIN },
+  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   chips: { gap: GAP, paddingHorizontal: PAGE_MARGIN },
   heading: { paddingLeft: 6, paddingTop: 4, paddingBottom: GAP },
   row: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },

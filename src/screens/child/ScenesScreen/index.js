@@ -67,6 +67,7 @@ export default function ScenesScreen() {
           minCellHeight={140}
           maxCellWidth={440}
           maxHeightRatio={1}
+          isCentered
           style={styles.grid}
         />
       ) : (

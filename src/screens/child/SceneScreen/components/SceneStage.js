@@ -126,13 +126,13 @@ const createStyles = ({ colors, surface }) =>
     // A light and a dark ring, so that one of them shows on any photo.
     marker: {
       position: 'absolute',
-      borderWidth: 3,
+      borderWidth: 4,
       borderColor: colors.card,
       borderRadius: RADII.pill,
     },
     ring: {
       flex: 1,
-      borderWidth: 3,
+      borderWidth: 4,
       borderColor: colors.primary,
       borderRadius: RADII.pill,
     },
