@@ -60,3 +60,10 @@ export async function fillCustomActivity(device, { title, words }) {
   }
   await getButton('다 골랐어요').tap();
 }
+
+/** Activates the first student, whose text size and contrast then apply to the adult screens. */
+export async function openHomeWithStudent(device, center) {
+  await openTeacherHome(device, center.teacher);
+  await switchStudent(device, center.student);
+  await openAdultArea(device);
+}

@@ -26,17 +26,15 @@ const createAssignment = (studentId, fields) =>
     ...fields,
   });
 
-/** Opens Teacher Home offline with one student, whose records come from `createChanges(studentId)`. */
+/** Opens Teacher Home offline with one student, whose records come from `createChanges(studentId, teacherId)`. */
 async function renderTeacherHome(createChanges = () => []) {
   const server = createFakeServer();
   const student = server.addStudent();
-  createChanges(student.id).forEach(({ type, record }) =>
+  const teacher = server.addTeacher([student]);
+  createChanges(student.id, teacher.id).forEach(({ type, record }) =>
     server.addRecord(type, record),
   );
-  const { device } = await renderApp({
-    server,
-    account: server.addTeacher([student]),
-  });
+  const { device } = await renderApp({ server, account: teacher });
   await act(async () => device.network.setConnected(false));
   await openAdultArea();
   return student.profile.displayLabel;
@@ -69,13 +67,27 @@ it('starts a session with guide mode on', async () => {
   expect(screen.getByRole('switch', { name: '지도 모드' })).toBeChecked();
 });
 
-it("keeps an edit of a past session's notes", async () => {
-  await renderTeacherHome(studentId => [
-    createSessionChange(studentId, { endedAt: new Date().toISOString() }),
+async function openPastSession(fields) {
+  await renderTeacherHome((studentId, teacherId) => [
+    createSessionChange(studentId, {
+      teacherId,
+      endedAt: new Date().toISOString(),
+      ...fields,
+    }),
   ]);
   await pressControl(/오늘 과제 없음/);
   await pressControl('지난 수업');
   await pressControl(/부터 1분/);
+}
+
+it("shows a colleague's session notes without an editor", async () => {
+  await openPastSession({ teacherId: 'colleague', notes: '동료의 메모' });
+  await findText('다른 선생님이 쓴 메모예요. 쓴 선생님만 고칠 수 있어요.');
+  expect(screen.queryByDisplayValue('동료의 메모')).toBeNull();
+});
+
+it("keeps an edit of a past session's notes", async () => {
+  await openPastSession();
   await screen.findByLabelText('수업 메모');
   await typeText('수업 메모', '덧붙인 메모');
   await pressControl('뒤로');

@@ -24,6 +24,8 @@ export default {
   notes: '수업 메모',
   notesPlaceholder: '잘된 점, 도움이 된 방법, 다음에 해 볼 것',
   notesHint: '쓰는 대로 저장돼요. 아이의 기기에는 보이지 않아요.',
+  noNotes: '메모가 없어요.',
+  colleagueNotesHint: '다른 선생님이 쓴 메모예요. 쓴 선생님만 고칠 수 있어요.',
   loadFailed: '수업 기록을 불러오지 못했어요',
   listLink: '지난 수업 보기',
   pastTitle: '수업 기록',

@@ -21,7 +21,7 @@ export default {
   planProgress: '오늘 과제 {{totalCount}}개 중 {{doneCount}}개 완료',
   noPlan: '오늘 과제 없음',
   highlights: {
-    pending: '기록을 받는 중이에요',
+    pending: '기록을 불러오는 중이에요',
     sideBias:
       '$t(reports.sideBias.positions.{{positionIndex}}) 자리를 자주 골라요',
     levelUp: '{{activity}} {{level}}단계로 올랐어요',
