@@ -26,6 +26,9 @@ test("a new center's first assignment reaches the teacher's chart", async ({
   const { account, student } = await setUpCenterFromCommand(browser);
   await signInWithCenterAccount(device, account);
   await assignInApp(device, [MATCH_ACTIVITY]);
+  await expect(
+    device.page.getByRole('radio', { name: /과제 1개 중 0개 완료/ }),
+  ).toBeVisible();
   await device.getButton('뒤로').tap();
   await device.getButton('학습 분석').tap();
   await expect(getVisibleText(device, '최근 8주 기록이 없어요')).toBeVisible();

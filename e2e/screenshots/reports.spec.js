@@ -2,12 +2,18 @@ import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 import { expect, test } from '../support';
 import {
-  openAnalysis,
   openGuardianReport,
   selectPeriod,
   typeComment,
   waitForReport,
 } from '../support/reports';
+import { openHomeWithStudent } from '../support/teacher';
+
+async function openAnalysis(device, center) {
+  await openHomeWithStudent(device, center);
+  await device.getButton('학습 분석').tap();
+  await waitForReport(device);
+}
 
 function createSpeechRun(student, dayOffset, observations) {
   const startedAt = dayjs().subtract(dayOffset, 'day').toISOString();
@@ -28,11 +34,11 @@ function createSpeechRun(student, dayOffset, observations) {
 }
 
 test.describe('with history', () => {
-  test.use({ centerOptions: { studentCount: 5, historyWeekCount: 8 } });
+  test.use({ centerOptions: { studentCount: 3, historyWeekCount: 8 } });
 
   test('analysis', async ({ device, center, captureScreen }) => {
     test.slow();
-    await openAnalysis(device, center.teacher);
+    await openAnalysis(device, center);
     await captureScreen(device, 'analysis');
     await device.getButton('시지각').tap();
     await captureScreen(device, 'analysis-area');
@@ -50,7 +56,7 @@ test.describe('with history', () => {
     await captureScreen(device, 'analysis-side-bias');
     await selectPeriod(device, '12주');
     await device.setOffline(true);
-    await device.getButton(center.students[4].profile.displayLabel).tap();
+    await device.getButton(center.students[1].profile.displayLabel).tap();
     await waitForReport(device);
     await captureScreen(device, 'analysis-offline');
     await device.getButton('상담 보고서 인쇄').tap();
@@ -71,8 +77,8 @@ test('analysis with no trials', async ({
   api,
   captureScreen,
 }) => {
-  const { student, teacher } = center;
-  await openAnalysis(device, teacher);
+  const { student } = center;
+  await openAnalysis(device, center);
   await captureScreen(device, 'analysis-empty');
   await api.pushRecords(student, {
     activityRuns: [

@@ -1,3 +1,4 @@
+import { getNextTimestamp } from '../domain/merge';
 import { saveRecords } from './records';
 import { selectProgress } from './runs';
 
@@ -5,7 +6,11 @@ import { selectProgress } from './runs';
 export function updateProgress(studentId, activity, changes) {
   return (dispatch, getState, { clock }) => {
     const progress = selectProgress(getState(), studentId, activity);
-    const record = { ...progress, ...changes };
+    const teacherEditedAt = getNextTimestamp(
+      progress.teacherEditedAt,
+      clock.now(),
+    );
+    const record = { ...progress, ...changes, teacherEditedAt };
     if (record.level !== progress.level) {
       record.levelChangedAt = new Date(clock.now()).toISOString();
     }

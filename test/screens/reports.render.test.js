@@ -71,7 +71,7 @@ it('restarts the recent rate when a teacher sets a level', async () => {
 
 it('lists an open-ended activity with no runs', async () => {
   await openAnalysis();
-  await pressControl('말소리');
+  await pressControl('말소리, 기록 없음');
   await pressControl(/^아에이오우/);
   expect(await findText('놀이 기록 · 0번')).toBeTruthy();
 });

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../../components/adult/Card';
 import HelpCards from '../../../../components/reports/HelpCards';
@@ -15,6 +16,10 @@ export default function ReportDetails({
   onSelectActivity,
 }) {
   const { t } = useTranslation();
+  // These lists start below the first screenful, so the chart is painted before they render.
+  const isChartPainted = useDeferredValue(true, false);
+  if (!isChartPainted) return null;
+
   const played = listPlayedActivities(report);
   const summaries = areaId
     ? [...played, ...report.activities.filter(each => !each.lastPlayedAt)]
