@@ -32,7 +32,7 @@ export default function ItemRow({ item, studentId, onEdit, children }) {
           style={itemStyle}
         >
           {content}
-          <Icon name="pencil" size={16} color="textSecondary" />
+          <Icon name="create-outline" size={18} color="textSecondary" />
         </Touchable>
       ) : (
         <View style={itemStyle}>{content}</View>
