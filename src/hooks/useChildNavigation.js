@@ -1,7 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { ROUTES } from '../navigation/routeNames';
+import { getTabName, ROUTES } from '../navigation/routeNames';
 import { useServices } from './useServices';
+
+/** Like `openSection`, without speech. */
+export function showSection(navigation, routeName) {
+  const screen = getTabName(routeName);
+  if (navigation.getState().type === 'tab') {
+    navigation.navigate(screen);
+  } else {
+    navigation.popTo(ROUTES.today, { screen });
+  }
+}
 
 /** Navigation for a child who cannot read: each destination speaks its name. */
 export function useChildNavigation() {
@@ -15,19 +25,10 @@ export function useChildNavigation() {
         speech.speak(spokenName);
         navigation.navigate(routeName, params);
       },
-      /** Replaces every screen above Today, which stays at the stack's base. */
+      /** Closes every screen above the sections, and shows the tab of `routeName`. */
       openSection(routeName, spokenName) {
         speech.speak(spokenName);
-        const { routes } = navigation.getState();
-        const getRoute = name =>
-          routes.find(route => route.name === name && !route.params) ?? {
-            name,
-          };
-        const names = [...new Set([ROUTES.today, routeName])];
-        navigation.reset({
-          index: names.length - 1,
-          routes: names.map(getRoute),
-        });
+        showSection(navigation, routeName);
       },
     }),
     [navigation, speech],

@@ -6,6 +6,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { ROUTES } from './routeNames';
 import { ADULT_SCREENS, CHILD_SCREENS, ENTRY_SCREENS } from './screens';
+import SectionsScreen from './SectionsScreen';
 import { useGateRelock } from './useGateRelock';
 
 const Stack = createNativeStackNavigator();
@@ -16,6 +17,12 @@ const DOCUMENT_TITLE = { enabled: false };
 // A child's targets never move under a finger, and an edge swipe never leaves
 // a child screen or the gate.
 const CHILD_SCREEN_OPTIONS = { animation: 'none', gestureEnabled: false };
+
+// On the stack, Today's route holds all the sections and opens on Today.
+const STACK_CHILD_SCREENS = {
+  ...CHILD_SCREENS,
+  [ROUTES.today]: () => SectionsScreen,
+};
 
 function renderScreens(loaders) {
   return Object.entries(loaders).map(([name, getComponent]) => (
@@ -41,7 +48,7 @@ export default function AppNavigator({ isSignedIn }) {
         screenOptions={SCREEN_OPTIONS}
       >
         <Stack.Group screenOptions={CHILD_SCREEN_OPTIONS}>
-          {renderScreens(CHILD_SCREENS)}
+          {renderScreens(STACK_CHILD_SCREENS)}
           {renderScreens(ENTRY_SCREENS)}
         </Stack.Group>
         {renderScreens(ADULT_SCREENS)}

@@ -62,3 +62,6 @@ export const ROUTES = {
   guide: 'Guide',
   printPreview: 'PrintPreview',
 };
+
+/** The name of a screen's route inside SectionsScreen. `routeName` itself opens it on the stack. */
+export const getTabName = routeName => `${routeName}Tab`;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useChildNavigation } from '../../hooks/useChildNavigation';
 import { useStyles, useTheme } from '../../hooks/useTheme';
-import { ROUTES } from '../../navigation/routeNames';
+import { getTabName, ROUTES } from '../../navigation/routeNames';
 import { CHILD_TARGET_SIZE, RADII } from '../../theme';
 import Picture from '../Picture';
 import Selectable from '../selection/Selectable';
@@ -40,7 +40,9 @@ function SectionTabs({ section }) {
     <View style={styles.track}>
       {TABS_BY_SECTION[section].map(({ id, pictureId }) => {
         const label = t(`common.tabs.${id}`);
-        const isCurrent = route.name === ROUTES[id];
+        const isCurrent = [ROUTES[id], getTabName(ROUTES[id])].includes(
+          route.name,
+        );
         return (
           <Selectable
             key={id}

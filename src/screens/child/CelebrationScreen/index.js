@@ -7,7 +7,10 @@ import ChildScreen from '../../../components/child/ChildScreen';
 import PillButton from '../../../components/child/PillButton';
 import Text from '../../../components/Text';
 import { RUN_ITEM_COUNT } from '../../../domain/runs';
-import { useChildNavigation } from '../../../hooks/useChildNavigation';
+import {
+  showSection,
+  useChildNavigation,
+} from '../../../hooks/useChildNavigation';
 import { useCuePlayer } from '../../../hooks/useCuePlayer';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useTheme } from '../../../hooks/useTheme';
@@ -43,7 +46,10 @@ export default function CelebrationScreen({ navigation }) {
         ? [{ speech: title }]
         : [{ sound: 'task_complete' }, { speech: praise }],
     );
-    const timeoutId = setTimeout(() => navigation.popToTop(), RETURN_DELAY_MS);
+    const timeoutId = setTimeout(
+      () => showSection(navigation, ROUTES.today),
+      RETURN_DELAY_MS,
+    );
     return () => {
       clearTimeout(timeoutId);
       stopCues();
