@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -18,7 +19,10 @@ export default function AppRoot() {
   const { speech } = useServices();
   const status = useSelector(state => selectAccount(state).status);
   const speechRate = useSelector(state => selectSettings(state).speechRate);
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [areFontsLoaded, fontError] = useFonts({
+    ...FONT_FILES,
+    ...Ionicons.font,
+  });
 
   useEffect(() => {
     dispatch(startApp());

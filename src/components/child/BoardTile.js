@@ -57,9 +57,11 @@ function BoardTile({
       ]}
       {...selectableProps}
     >
-      <View style={styles.picture}>
-        <Picture imageRef={tile.imageRef} size={pictureSize} />
-      </View>
+      <Picture
+        imageRef={tile.imageRef}
+        size={pictureSize}
+        style={styles.picture}
+      />
       <View style={[styles.label, labelBox, { backgroundColor: tint }]}>
         <Text
           variant="label"
@@ -94,6 +96,6 @@ const createStyles = ({ colors, outline }) =>
       outlineStyle: 'solid',
       outlineColor: colors.primary,
     },
-    picture: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    picture: { margin: 'auto' },
     label: { justifyContent: 'center' },
   });

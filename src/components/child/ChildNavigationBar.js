@@ -25,21 +25,20 @@ function BarButton({
   label,
   pictureId,
   isCurrent,
-  hasBadge,
+  badgeLabel,
   ...selectableProps
 }) {
-  const { t } = useTranslation();
   const styles = useStyles(createStyles);
   return (
     <Selectable
-      label={hasBadge ? t('common.needsSignIn', { label }) : label}
+      label={badgeLabel ?? label}
       aria-selected={isCurrent}
       style={styles.button}
       {...selectableProps}
     >
       <View style={[styles.pill, isCurrent && styles.currentPill]}>
         <Picture pictureId={pictureId} imageStyle="realistic" size={34} />
-        {hasBadge && (
+        {badgeLabel && (
           <Icon name="alert-circle" color="error" style={styles.badge} />
         )}
       </View>
@@ -62,6 +61,7 @@ function ChildNavigationBar({ section }) {
   const navigation = useNavigation();
   const { openSection } = useChildNavigation();
   const needsSignIn = useSelector(state => selectAccount(state).needsSignIn);
+  const adultLabel = t('common.sections.adult');
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}>
       {SECTIONS.map(({ id, routeName, pictureId }) => (
@@ -75,9 +75,11 @@ function ChildNavigationBar({ section }) {
         />
       ))}
       <BarButton
-        label={t('common.sections.adult')}
+        label={adultLabel}
         pictureId="lock"
-        hasBadge={needsSignIn}
+        badgeLabel={
+          needsSignIn ? t('common.needsSignIn', { label: adultLabel }) : null
+        }
         isPlainTouch
         onSelect={() => navigation.navigate(ROUTES.adultGate)}
       />

@@ -44,12 +44,7 @@ export default function SentenceBuilderScreen() {
     panelId === OPTIONS_PANEL_ID ? (
       <OptionsPanel register={register} />
     ) : (
-      <WordPanel
-        key={panelId}
-        board={board}
-        categoryId={panelId}
-        onSelect={addTile}
-      />
+      <WordPanel board={board} categoryId={panelId} onSelect={addTile} />
     );
 
   return (

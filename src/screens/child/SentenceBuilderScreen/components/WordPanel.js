@@ -109,7 +109,7 @@ function WordPanel(props) {
   const [size, layoutProps] = useLayoutSize();
   return (
     <View style={styles.panel} {...layoutProps}>
-      {size && <WordPages size={size} {...props} />}
+      {size && <WordPages key={props.categoryId} size={size} {...props} />}
     </View>
   );
 }
