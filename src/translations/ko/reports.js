@@ -23,11 +23,11 @@ export default {
     total: '{{name}} {{count}}회',
     empty: '{{name}} 기록 없음',
     outcomes:
-      '스스로 {{independent}} · 도움받아 {{assisted}} · 반응 없음 {{noResponse}}',
+      '스스로\u00a0{{independent}} · 도움받아\u00a0{{assisted}} · 반응\u00a0없음\u00a0{{noResponse}}',
     increase: '{{first}}보다 {{change}}%p 높아요',
     decrease: '{{first}}보다 {{change}}%p 낮아요',
     unchanged: '{{first}} 기록과 같아요',
-    levelChange: '{{title}} {{fromLevel}}단계에서 {{toLevel}}단계로',
+    levelChange: '{{title}} {{fromLevel}}\u00a0→\u00a0{{toLevel}}단계',
     moreLevelChanges: '그 밖에 {{count}}번 단계가 바뀌었어요',
   },
   chart: {
@@ -87,7 +87,7 @@ export default {
       '최근 10회 가운데 8회 이상 스스로 하면 올라가고, 40%보다 낮으면 내려가요.',
     openEnded: '정답이 없는 활동이라 단계가 저절로 바뀌지 않아요.',
     recent: '이 단계에서 최근 {{total}}회 중 {{independent}}회 스스로 했어요',
-    saved: '다음에 시작할 때부터 {{level}}단계로 해요',
+    saved: '새로 시작할 때부터 {{level}}단계로 해요',
   },
   runs: {
     title: '놀이 기록 · {{count}}번',
