@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStyles, useTheme } from '../../hooks/useTheme';
 import { ADULT_TARGET_SIZE, RADII } from '../../theme';
 import Gradient from '../Gradient';
@@ -6,6 +6,7 @@ import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from './Touchable';
 
+const RADIUS = RADII.large + 4;
 const LABEL_COLORS = {
   primary: 'onPrimary',
   outline: 'primary',
@@ -21,31 +22,31 @@ export default function Button({
   isCompact = false,
   isBusy = false,
   disabled = false,
+  style,
   ...touchableProps
 }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const Pill = variant === 'primary' ? Gradient : View;
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
       label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
+      style={[styles.pill, styles[variant], isCompact && styles.compact, style]}
       {...touchableProps}
     >
-      <Pill style={[styles.pill, styles[variant], isCompact && styles.compact]}>
-        {isBusy && <ActivityIndicator color={colors[color]} />}
-        {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
-        <Text
-          variant={isCompact ? 'label' : 'bodyStrong'}
-          color={color}
-          align="center"
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      </Pill>
+      {variant === 'primary' && <Gradient style={styles.gradient} />}
+      {isBusy && <ActivityIndicator color={colors[color]} />}
+      {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
+      <Text
+        variant={isCompact ? 'label' : 'bodyStrong'}
+        color={color}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -53,7 +54,6 @@ export default function Button({
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     pill: {
-      flexGrow: 1,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
@@ -61,8 +61,9 @@ const createStyles = ({ colors }) =>
       minHeight: 52,
       paddingHorizontal: 20,
       paddingVertical: 8,
-      borderRadius: RADII.large + 4,
+      borderRadius: RADIUS,
     },
+    gradient: { position: 'absolute', inset: 0, borderRadius: RADIUS },
     compact: { minHeight: ADULT_TARGET_SIZE, paddingHorizontal: 14, gap: 4 },
     outline: { borderWidth: 1.5, borderColor: colors.primary },
     danger: { backgroundColor: colors.error },

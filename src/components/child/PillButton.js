@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { CHILD_TARGET_SIZE, RADII } from '../../theme';
 import Gradient from '../Gradient';
@@ -17,44 +17,45 @@ export default function PillButton({
   icon,
   variant = 'primary',
   isCompact = false,
+  style,
   ...selectableProps
 }) {
   const { surface } = useTheme();
   const isPrimary = variant === 'primary';
-  const Pill = isPrimary ? Gradient : View;
   const color = isPrimary ? 'onPrimary' : 'text';
   return (
-    <Selectable label={label} {...selectableProps}>
-      <Pill
-        style={[
-          styles.pill,
-          isCompact && styles.compact,
-          !isPrimary && surface,
-          selectableProps.disabled && styles.disabled,
-        ]}
+    <Selectable
+      label={label}
+      style={[
+        styles.pill,
+        isCompact && styles.compact,
+        !isPrimary && surface,
+        selectableProps.disabled && styles.disabled,
+        style,
+      ]}
+      {...selectableProps}
+    >
+      {isPrimary && <Gradient style={styles.gradient} />}
+      {pictureId && (
+        <Picture pictureId={pictureId} imageStyle="realistic" size={38} />
+      )}
+      {icon && !pictureId && <Icon name={icon} size={28} color={color} />}
+      <Text
+        variant="childLabel"
+        size={21}
+        maxScale={isCompact ? 1.1 : 1.4}
+        color={color}
+        style={styles.label}
       >
-        {pictureId && (
-          <Picture pictureId={pictureId} imageStyle="realistic" size={38} />
-        )}
-        {icon && !pictureId && <Icon name={icon} size={28} color={color} />}
-        <Text
-          variant="childLabel"
-          size={21}
-          maxScale={isCompact ? 1.1 : 1.4}
-          color={color}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-        {icon && pictureId && <Icon name={icon} color={color} />}
-      </Pill>
+        {label}
+      </Text>
+      {icon && pictureId && <Icon name={icon} color={color} />}
     </Selectable>
   );
 }
 
 const styles = StyleSheet.create({
   pill: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -64,6 +65,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADII.pill,
   },
+  gradient: { position: 'absolute', inset: 0, borderRadius: RADII.pill },
   compact: { gap: 6, paddingHorizontal: 8 },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.4 },
