@@ -6,18 +6,11 @@ import {
   getCheckbox,
   getNotesField,
   getVisibleText,
+  openHomeWithStudent,
   openTeacherHome,
   selectActivities,
   startSession,
-  switchStudent,
 } from '../support/teacher';
-
-/** Activates the first student, whose text size and contrast then apply to the adult screens. */
-async function openHomeWithStudent(device, center) {
-  await openTeacherHome(device, center.teacher);
-  await switchStudent(device, center.student);
-  await openAdultArea(device);
-}
 
 const waitForHighlights = device =>
   expect(getVisibleText(device, '기록을 불러오는 중')).toHaveCount(0);
