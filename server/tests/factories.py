@@ -12,6 +12,7 @@ BASE_TIME = datetime(2024, 3, 4, 9, tzinfo=UTC)
 BASE_TIMESTAMP = format_timestamp(BASE_TIME)
 MEDIA_ID = "6f1c1f0e-8a52-4c0b-9d57-3b1f6a2e7c11"
 MEDIA_REF = f"media:{MEDIA_ID}"
+OTHER_MEDIA_ID = "0b7e3f52-1c44-4d8e-a0f9-52d6c7e8b913"
 
 FIELDS_BY_TYPE = {
     "consentEvents": {"isGranted": True, "consentEpoch": 0, "at": BASE_TIMESTAMP},
@@ -52,6 +53,7 @@ FIELDS_BY_TYPE = {
         "level": 2,
         "levelChangedAt": BASE_TIMESTAMP,
         "isPinned": False,
+        "teacherEditedAt": None,
     },
     "sentences": {
         "tileIds": ["apple", "give"],

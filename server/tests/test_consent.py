@@ -1,7 +1,11 @@
+import errno
+
 import pytest
 
+from app.media import storage
 from tests.factories import (
     MEDIA_REF,
+    OTHER_MEDIA_ID,
     build_grant,
     build_hotspot,
     build_image,
@@ -9,8 +13,6 @@ from tests.factories import (
     build_withdrawal,
     format_minute,
 )
-
-OTHER_MEDIA_ID = "0b7e3f52-1c44-4d8e-a0f9-52d6c7e8b913"
 
 
 def get_consent(device):
@@ -93,6 +95,17 @@ def test_a_withdrawal_deletes_the_media_files(consenting_student, list_media_fil
     assert consenting_student.download().status_code == 404
 
 
+def test_a_withdrawal_is_acknowledged_while_its_files_cannot_be_deleted(
+    monkeypatch, consenting_student
+):
+    def raise_read_only(*_):
+        raise OSError(errno.EROFS, "Read-only file system")
+
+    monkeypatch.setattr(storage, "delete_files_before_epoch", raise_read_only)
+
+    assert consenting_student.push(consentEvents=[build_withdrawal(epoch=0)]) == ["accepted"]
+
+
 def test_a_withdrawal_redacts_the_stored_records(consenting_student, teacher):
     consenting_student.push(**build_personal_records(minute=9))
 
@@ -150,6 +163,13 @@ class TestDeviceThatWasOfflineDuringAWithdrawal:
 
     @pytest.mark.usefixtures("_grant_again")
     def test_cannot_add_records_older_than_the_withdrawal_after_a_new_grant(self, student):
+        student.push(**build_personal_records(minute=5, media_ref=f"media:{OTHER_MEDIA_ID}"))
+
+        assert_personal_records_are_redacted(student)
+
+    def test_cannot_move_the_withdrawal_back_with_an_older_one(self, student):
+        student.push(consentEvents=[build_withdrawal(0, minute=2), build_grant(2, minute=20)])
+
         student.push(**build_personal_records(minute=5, media_ref=f"media:{OTHER_MEDIA_ID}"))
 
         assert_personal_records_are_redacted(student)

@@ -162,6 +162,20 @@ class TestActivityProgress:
 
         assert teacher.pull_record("activityProgress")["level"] == 5
 
+    def test_an_automatic_change_on_a_stale_teacher_device_keeps_a_pinned_level(self, teacher):
+        pin = {"level": 4, "isPinned": True, "teacherEditedAt": format_minute(2)}
+        teacher.push(activityProgress=[build_record("activityProgress", 2, **pin)])
+
+        change = build_record("activityProgress", 5, level=3, teacherEditedAt=format_minute(1))
+        teacher.push(activityProgress=[change])
+
+        assert teacher.pull_record("activityProgress")["level"] == 4
+
+    def test_a_teacher_can_pin_a_level_that_never_changed(self, teacher):
+        record = build_record("activityProgress", levelChangedAt=None, isPinned=True)
+
+        assert teacher.push(activityProgress=[record]) == ["accepted"]
+
     def test_a_student_cannot_pin(self, student):
         student.push(activityProgress=[build_record("activityProgress", isPinned=True)])
 

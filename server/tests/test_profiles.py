@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import func, select
 
 from app.errors import ConflictError, InvalidRequestError, NotFoundError
-from app.media.service import delete_revoked_files
+from app.media.deletion import delete_revoked_files
 from app.models import Profile
 from app.profiles import service
 from app.profiles.avatars import list_avatars

@@ -107,6 +107,39 @@ describe('transfers', () => {
     expect(await getDisplayUri(photoRef)).toMatch(/^data:/);
   });
 
+  it('deletes a file on the server only after the deletion of its record', async () => {
+    const { photoRef, scene } = await saveScene(app, student.id);
+    await app.sync();
+    server.interceptRequest = (request, respond) =>
+      request.path === '/sync' ? { status: 503 } : respond();
+    app.dispatch(
+      deleteRecords([{ type: 'scenes', studentId: student.id, id: scene.id }]),
+    );
+
+    await app.services.media.remove(student.id, photoRef);
+    await app.sync();
+
+    expect(
+      server.exchanges.filter(({ request }) => request.method === 'DELETE'),
+    ).toEqual([]);
+  });
+
+  it('downloads a removed file again when another device has used it', async () => {
+    const { photoRef, scene } = await saveScene(app, student.id);
+    await app.sync();
+    const tile = createTileChange(student.id, { imageRef: photoRef });
+    server.addRecord(tile.type, tile.record);
+    app.dispatch(
+      deleteRecords([{ type: 'scenes', studentId: student.id, id: scene.id }]),
+    );
+
+    await app.services.media.remove(student.id, photoRef);
+    await app.sync();
+    await app.sync();
+
+    expect(app.select(selectMediaStatus, photoRef)).toBe('ready');
+  });
+
   it('downloads a corrupt file again', async () => {
     const { photoRef } = await saveScene(app, student.id);
     await app.sync();

@@ -10,7 +10,7 @@ from starlette.datastructures import UploadFile
 from app.auth.dependencies import PrincipalDependency
 from app.dependencies import SessionFactoryDependency, SettingsDependency
 from app.errors import InvalidRequestError
-from app.media import service
+from app.media import deletion, service
 from app.media.formats import MAX_MEDIA_BYTES, sanitize_media
 
 router = APIRouter(prefix="/media", tags=["media"])
@@ -91,5 +91,5 @@ def delete_media(
     session_factory: SessionFactoryDependency,
     settings: SettingsDependency,
 ) -> None:
-    """Succeeds also if the media does not exist."""
-    service.delete_media_file(session_factory, settings, principal.profile, student_id, media_id)
+    """409 while a record refers to the media. Succeeds also if the media does not exist."""
+    deletion.delete_media_file(session_factory, settings, principal.profile, student_id, media_id)

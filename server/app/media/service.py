@@ -1,12 +1,11 @@
 import logging
-import shutil
 from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import delete, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from app.config import Settings
@@ -33,13 +32,18 @@ def find_child_settings(session: Session, student_id: UUID) -> ChildSettings | N
     return session.scalar(select(ChildSettings).filter_by(student_id=student_id))
 
 
-def find_current_media(session: Session, student_id: UUID, media_id: UUID) -> MediaFile | None:
-    return session.scalar(
+def select_current_media(student_id: UUID) -> Select[MediaFile]:
+    """Select the student's uploads that were neither deleted nor withdrawn."""
+    return (
         select(MediaFile)
-        .filter_by(student_id=student_id, id=media_id)
+        .filter_by(student_id=student_id, deleted_at=None)
         .join(ChildSettings, ChildSettings.student_id == MediaFile.student_id)
         .where(ChildSettings.consent_epoch == MediaFile.consent_epoch)
     )
+
+
+def find_current_media(session: Session, student_id: UUID, media_id: UUID) -> MediaFile | None:
+    return session.scalar(select_current_media(student_id).where(MediaFile.id == media_id))
 
 
 def require_upload_permission(session: Session, upload: Upload) -> None:
@@ -61,7 +65,7 @@ def authorize_upload(session_factory: SessionFactory, upload: Upload) -> None:
 
 
 def register_upload(session_factory: SessionFactory, upload: Upload, content_type: str) -> None:
-    with session_factory.begin() as session, lock_center(session, upload.actor.center_id):
+    with session_factory.begin() as session, lock_center(session, upload.actor.center_id) as writer:
         require_upload_permission(session, upload)
         session.merge(
             MediaFile(
@@ -69,6 +73,8 @@ def register_upload(session_factory: SessionFactory, upload: Upload, content_typ
                 id=upload.media_id,
                 consent_epoch=upload.consent_epoch,
                 content_type=content_type,
+                created_at=writer.now,
+                deleted_at=None,
             )
         )
         notify_students_and_teachers(session, [upload.student_id])
@@ -118,39 +124,3 @@ def get_media_file(
         with suppress(FileNotFoundError):
             return path.read_bytes(), media_file.content_type
     raise NotFoundError("The student has no media with this id")
-
-
-def delete_media_file(
-    session_factory: SessionFactory,
-    settings: Settings,
-    actor: Profile,
-    student_id: UUID,
-    media_id: UUID,
-) -> None:
-    with session_factory.begin() as session:
-        require_student_access(session, actor, student_id)
-        media_file = find_current_media(session, student_id, media_id)
-        if media_file is not None:
-            # The file goes first: if the commit fails, a retry still finds the row.
-            path = storage.get_file_path(settings, student_id, media_file.consent_epoch, media_id)
-            path.unlink(missing_ok=True)
-            session.execute(delete(MediaFile).filter_by(student_id=student_id, id=media_id))
-
-
-def delete_revoked_files(
-    session_factory: SessionFactory, settings: Settings, student_id: UUID
-) -> None:
-    """Delete the files of earlier consent epochs, or all files if the student no longer exists."""
-    with session_factory.begin() as session:
-        child_settings = find_child_settings(session, student_id)
-    if child_settings is None:
-        with suppress(FileNotFoundError):
-            shutil.rmtree(storage.get_student_directory(settings, student_id))
-    else:
-        storage.delete_files_before_epoch(settings, student_id, child_settings.consent_epoch)
-
-
-def purge_revoked_files(session_factory: SessionFactory, settings: Settings) -> None:
-    """Complete, for every student, any file deletion that a crash interrupted."""
-    for student_id in storage.list_student_ids(settings):
-        delete_revoked_files(session_factory, settings, student_id)

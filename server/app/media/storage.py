@@ -1,7 +1,9 @@
 """Media files live at <media_directory>/<student id>/<consent epoch>_<media id>."""
 
 import os
+import shutil
 from contextlib import suppress
+from datetime import datetime
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -11,6 +13,7 @@ from fastapi.concurrency import run_in_threadpool
 
 from app.config import Settings
 
+FILE_NAME_PATTERN = "[0-9]*_*"
 PARTIAL_FILE_SUFFIX = ".partial"
 
 
@@ -28,8 +31,18 @@ def list_student_ids(settings: Settings) -> list[UUID]:
     return [UUID(path.name) for path in settings.media_directory.glob(uuid_pattern)]
 
 
+def list_files_older_than(settings: Settings, student_id: UUID, cutoff: datetime) -> list[Path]:
+    paths = get_student_directory(settings, student_id).glob(FILE_NAME_PATTERN)
+    return [path for path in paths if path.stat().st_mtime < cutoff.timestamp()]
+
+
+def delete_student_directory(settings: Settings, student_id: UUID) -> None:
+    with suppress(FileNotFoundError):
+        shutil.rmtree(get_student_directory(settings, student_id))
+
+
 def delete_files_before_epoch(settings: Settings, student_id: UUID, consent_epoch: int) -> None:
-    for path in get_student_directory(settings, student_id).glob("[0-9]*_*"):
+    for path in get_student_directory(settings, student_id).glob(FILE_NAME_PATTERN):
         if int(path.name.partition("_")[0]) < consent_epoch:
             path.unlink(missing_ok=True)
 

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
@@ -6,7 +7,7 @@ from app.models.base import Base, CreationTime, ProfileId
 
 
 class MediaFile(Base):
-    """An upload. A row from an earlier consent epoch has no file and marks its id as withdrawn."""
+    """An upload. The row outlives a deleted or withdrawn file, so a stale edit is recognised."""
 
     __tablename__ = "media_files"
 
@@ -15,3 +16,4 @@ class MediaFile(Base):
     consent_epoch: Mapped[int]
     content_type: Mapped[str]
     created_at: Mapped[CreationTime]
+    deleted_at: Mapped[datetime | None]

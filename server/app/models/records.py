@@ -85,6 +85,7 @@ class ActivityProgress(SyncedRecord):
     level: Mapped[int | None]
     level_changed_at: Mapped[dt.datetime | None]
     is_pinned: Mapped[bool | None]
+    teacher_edited_at: Mapped[dt.datetime | None]
 
 
 class Trial(SyncedRecord):

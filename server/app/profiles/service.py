@@ -104,7 +104,7 @@ def unlink_student(session: Session, teacher: Profile, student: Profile) -> None
 def delete_profile(session: Session, profile: Profile) -> None:
     """Delete a profile with its devices, links and records.
 
-    Call `app.media.service.delete_revoked_files` after the commit to delete a student's files.
+    Call `app.media.deletion.delete_revoked_files` after the commit to delete a student's files.
     """
     with lock_center(session, profile.center_id):
         notify_students_and_teachers(session, [profile.id])

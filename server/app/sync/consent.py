@@ -8,23 +8,17 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from app.models import BoardTile, ChildSettings, MediaFile, Scene, ScheduleItem
-from app.sync.fields import MEDIA_REF_PREFIX
+from app.media.references import MEDIA_REF_COLUMNS, get_media_ids_by_column
+from app.models import BoardTile, ChildSettings, MediaFile, Scene
 from app.sync.rows import RecordModel, Row, create_tombstone, find_rows, is_tombstone
 from app.sync.writer import CenterWriter
-
-MEDIA_REF_COLUMNS: dict[RecordModel, tuple[str, ...]] = {
-    Scene: ("photo_ref",),
-    BoardTile: ("image_ref", "voice_ref"),
-    ScheduleItem: ("image_ref",),
-}
 
 
 @dataclass(frozen=True)
 class ConsentState:
     is_granted: bool
     withdrawn_at: datetime | None
-    withdrawn_refs: Collection[str]
+    withdrawn_media_ids: Collection[UUID]
     deleted_scene_ids: Collection[str]
 
     def covers_row(self, row: Row) -> bool:
@@ -51,7 +45,7 @@ def load_consent_state(session: Session, student_id: UUID) -> ConsentState:
     return ConsentState(
         is_granted=settings["media_consent"],
         withdrawn_at=settings["consent_withdrawn_at"],
-        withdrawn_refs={f"{MEDIA_REF_PREFIX}{media_id}" for media_id in withdrawn_media_ids},
+        withdrawn_media_ids=set(withdrawn_media_ids),
         deleted_scene_ids=set(deleted_scene_ids),
     )
 
@@ -63,9 +57,8 @@ def redact_row(model: RecordModel, row: Row, consent: ConsentState, now: datetim
     is_covered = consent.covers_row(row)
     cleared_refs = {
         name: None
-        for name in MEDIA_REF_COLUMNS[model]
-        if (row[name] or "").startswith(MEDIA_REF_PREFIX)
-        and (not is_covered or row[name].lower() in consent.withdrawn_refs)
+        for name, media_id in get_media_ids_by_column(model, row).items()
+        if not is_covered or media_id in consent.withdrawn_media_ids
     }
     if model is Scene and (not is_covered or cleared_refs):
         return create_tombstone(row, now)
@@ -102,11 +95,12 @@ def apply_consent_events(writer: CenterWriter, events: Iterable[Row]) -> None:
     for event in events:
         settings = get_settings_row(writer.session, event["student_id"])
         if not event["is_granted"]:
+            previous_withdrawn_at = settings["consent_withdrawn_at"] or event["at"]
             settings |= {
                 "media_consent": False,
                 "consent_at": None,
                 "consent_epoch": settings["consent_epoch"] + 1,
-                "consent_withdrawn_at": event["at"],
+                "consent_withdrawn_at": max(event["at"], previous_withdrawn_at),
             }
         elif event["consent_epoch"] == settings["consent_epoch"]:
             settings |= {"media_consent": True, "consent_at": event["at"]}

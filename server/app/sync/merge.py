@@ -1,9 +1,11 @@
 """Pure merge rules. Each returns the row to store, or None if `actor` may not make the change."""
 
 from collections.abc import Callable
+from datetime import datetime
 from typing import get_args
 
 from app.models import Profile
+from app.schemas import MIN_TIMESTAMP
 from app.sync.fields import AssignmentStatus
 from app.sync.rows import Row, is_tombstone
 
@@ -50,13 +52,19 @@ def merge_assignment(stored: Row | None, incoming: Row, actor: Profile) -> Row |
     }
 
 
+def get_teacher_edit_time(row: Row) -> datetime:
+    return row.get("teacher_edited_at") or MIN_TIMESTAMP
+
+
 def merge_activity_progress(stored: Row | None, incoming: Row, actor: Profile) -> Row:
-    if actor.role == "teacher":
-        return merge_last_write(stored, incoming, actor)
+    """A teacher's device also changes levels automatically, possibly unaware of a newer pin."""
+    is_teacher = actor.role == "teacher"
     if stored and stored.get("is_pinned"):
-        return stored
-    unpinned = incoming if is_tombstone(incoming) else incoming | {"is_pinned": False}
-    return merge_last_write(stored, unpinned, actor)
+        if not is_teacher or get_teacher_edit_time(incoming) < get_teacher_edit_time(stored):
+            return stored
+    elif not is_teacher and not is_tombstone(incoming):
+        incoming = incoming | {"is_pinned": False}
+    return merge_last_write(stored, incoming, actor)
 
 
 def merge_session(stored: Row | None, incoming: Row, actor: Profile) -> Row | None:

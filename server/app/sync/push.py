@@ -4,8 +4,9 @@ from typing import Any
 
 from app.config import Settings
 from app.database import SessionFactory
-from app.media.service import delete_revoked_files
-from app.models import ConsentEvent, Profile
+from app.media.deletion import delete_revoked_files
+from app.media.references import adds_deleted_media
+from app.models import ActivityProgress, Assignment, ConsentEvent, Profile
 from app.profiles.access import list_allowed_students
 from app.sync.consent import apply_consent_events, redact_rows
 from app.sync.parsing import PushEntry, parse_batch
@@ -14,11 +15,17 @@ from app.sync.rows import RecordModel, Row, RowKey, find_rows_by_key, get_row_ke
 from app.sync.schemas import PushResponse
 from app.sync.writer import CenterWriter, lock_center
 
+CONFLICT_TIMESTAMP_COLUMNS: dict[RecordModel, tuple[str, ...]] = {
+    ConsentEvent: ("at",),
+    Assignment: ("plan_updated_at",),
+    ActivityProgress: ("teacher_edited_at",),
+}
+
 
 def clamp_timestamps(model: RecordModel, row: Row, now: datetime) -> None:
     """Limit the timestamps that decide conflicts, so that a fast clock cannot block later edits."""
-    for name in ("updated_at", "at" if model is ConsentEvent else "plan_updated_at"):
-        if name in row and row[name] > now:
+    for name in ("updated_at", *CONFLICT_TIMESTAMP_COLUMNS.get(model, ())):
+        if row.get(name) and row[name] > now:
             row[name] = now
 
 
@@ -37,9 +44,13 @@ def store_records(
         clamp_timestamps(model, entry.row, writer.now)
         previous_row = merged_rows.get(key) or stored_rows.get(key)
         merged_row = record_type.merge_rule(previous_row, entry.row, actor)
-        if merged_row is not None:
-            merged_rows[key] = merged_row
-            entry.is_stored = True
+        if merged_row is None:
+            continue
+        # A device that was offline can still refer to a photo that has been replaced and deleted.
+        if previous_row and adds_deleted_media(writer.session, model, previous_row, merged_row):
+            merged_row = previous_row
+        merged_rows[key] = merged_row
+        entry.is_stored = True
     writer.write_rows(model, redact_rows(writer, model, list(merged_rows.values())))
     if model is ConsentEvent:
         new_events = [row for key, row in merged_rows.items() if key not in stored_rows]

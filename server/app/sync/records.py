@@ -99,10 +99,13 @@ class Activity(LiveRecord):
 
 
 class ActivityProgress(LiveRecord):
+    """levelChangedAt is null at the starting level. An automatic change keeps teacherEditedAt."""
+
     activity_id: RecordId
     level: Level
-    level_changed_at: Timestamp
+    level_changed_at: Timestamp | None = None
     is_pinned: StrictBool
+    teacher_edited_at: Timestamp | None = None
 
 
 class Trial(LiveRecord):

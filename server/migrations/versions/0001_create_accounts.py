@@ -128,6 +128,7 @@ def upgrade() -> None:
         sa.Column("consent_epoch", sa.Integer(), nullable=False),
         sa.Column("content_type", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["student_id"],
             ["profiles.id"],

@@ -105,6 +105,7 @@ def upgrade() -> None:
         sa.Column("level", sa.Integer(), nullable=True),
         sa.Column("level_changed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_pinned", sa.Boolean(), nullable=True),
+        sa.Column("teacher_edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["student_id"],
             ["profiles.id"],

@@ -4,7 +4,7 @@ import {
   listMediaEntries,
   updateMediaState,
 } from '../../storage/mediaTable';
-import { listQueuedConsentEvents } from '../../storage/queueTable';
+import { countQueueEntries } from '../../storage/queueTable';
 import { listRecordsWithMedia } from '../../storage/recordTable';
 import { readSettings } from '../records/consentChanges';
 import { readPullState } from '../sync/pullStateEntry';
@@ -40,25 +40,30 @@ export async function listUnsentEntries(context) {
   return entries.filter(entry => includesMedia(references, entry));
 }
 
-/** Maps each student whose consent the server already knows to its epoch. */
+const EMPTY_PLAN = { deletions: [], uploads: [], downloads: [] };
+
+/** Maps each student with consent to its epoch. */
 async function readConsentEpochs(context) {
   const consentEpochs = new Map();
   for (const { id } of (await readPullState(context)).students) {
     const { mediaConsent, consentEpoch } = await readSettings(context, id);
-    const unsentEvents = await listQueuedConsentEvents(context, id);
-    if (mediaConsent && unsentEvents.length === 0) {
-      consentEpochs.set(id, consentEpoch);
-    }
+    if (mediaConsent) consentEpochs.set(id, consentEpoch);
   }
   return consentEpochs;
 }
 
-/** A file is uploaded only once a saved record refers to it. */
+/**
+ * A file is uploaded only once a saved record refers to it. Nothing is transferred before
+ * the queue is sent, since the server checks each request against its consent and records.
+ */
 export async function planTransfers(context) {
+  const { queuedCount, refusedCount } = await countQueueEntries(context);
+  if (queuedCount > refusedCount) return EMPTY_PLAN;
+
   const entries = await listMediaEntries(context);
   const references = await listReferencedMedia(context);
   const deletions = entries.filter(entry => entry.state === 'deleting');
-  if (references.length === 0) return { deletions, uploads: [], downloads: [] };
+  if (references.length === 0) return { ...EMPTY_PLAN, deletions };
 
   const consentEpochs = await readConsentEpochs(context);
   const permitted = references.filter(
@@ -138,10 +143,11 @@ export function createTransfers(
         .finally(() => files.deleteFile(path));
     },
 
+    /** A 409 means that another device has used the file, which is then downloaded again. */
     async deleteRemoteFile(entry) {
       await session
         .authorize(token => api.deleteMedia(token, entry))
-        .catch(ignoreErrors('notFound', 'forbidden'));
+        .catch(ignoreErrors('invalid', 'notFound', 'forbidden'));
       await session.transact(context => deleteMediaEntries(context, [entry]));
     },
   };

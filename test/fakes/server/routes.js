@@ -1,3 +1,4 @@
+import { listMediaIds } from '../../../src/domain/mediaRefs';
 import { RECORD_TYPES } from '../../../src/domain/recordTypes';
 
 const createError = (status, code) => ({ status, data: { code, detail: code } });
@@ -80,6 +81,15 @@ function putMedia(server, account, request) {
   return { status: 204 };
 }
 
+function deleteMedia(server, account, request) {
+  const isReferenced = RECORD_TYPES.flatMap(server.listRecords)
+    .flatMap(listMediaIds)
+    .some(mediaId => request.path.endsWith(mediaId));
+  if (isReferenced) return createError(409, 'conflict');
+  server.mediaFiles.delete(getMediaKey(request));
+  return { status: 204 };
+}
+
 const ROUTES = {
   'GET /auth/profile': (server, { profile }) => ({
     status: 200,
@@ -96,10 +106,7 @@ const ROUTES = {
     const bytes = server.mediaFiles.get(getMediaKey(request));
     return bytes ? { status: 200, bytes } : createError(404, 'not_found');
   },
-  'DELETE /media': (server, account, request) => {
-    server.mediaFiles.delete(getMediaKey(request));
-    return { status: 204 };
-  },
+  'DELETE /media': deleteMedia,
 };
 
 function signInWithCode(server, { body }) {

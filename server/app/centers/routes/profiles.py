@@ -10,7 +10,7 @@ from app.centers.pages import Pages, PagesDependency, redirect_to_page
 from app.centers.roster import RosterEntry, count_trials, load_roster
 from app.dependencies import SessionFactoryDependency, SettingsDependency
 from app.errors import ForbiddenError
-from app.media.service import delete_revoked_files
+from app.media.deletion import delete_revoked_files
 from app.profiles.service import delete_profile
 
 router = APIRouter()
