@@ -1,5 +1,6 @@
 import { readEntry, writeEntry } from '../storage/entryTable';
-import { deleteProfileRows, openStorage } from '../storage/openStorage';
+import { openStorage } from '../storage/openStorage';
+import { deleteProfileRows, hasUnsentRows } from '../storage/profileRows';
 import { createSecretStore } from '../storage/secrets';
 import { getProfileMediaDirectory } from './media/mediaFiles';
 import { createProfileServices } from './profileServices';
@@ -60,14 +61,27 @@ export function createAccountService({ device, ...shared }) {
     return openProfile(prepareProfile(profile, token));
   }
 
-  /** Another profile's rows stay on the device, out of reach, until it signs in again. */
+  const deleteMediaDirectory = profileId =>
+    files.deleteFile(getProfileMediaDirectory(files, profileId));
+
+  /** A profile with unsent data stays on the device, out of reach, until it signs in again. */
+  async function deleteReplacedProfile(profileId) {
+    const isDeleted = await storage.transact(async context => {
+      if (await hasUnsentRows({ ...context, profileId })) return false;
+      await deleteProfileRows({ ...context, profileId });
+      return true;
+    });
+    if (isDeleted) await deleteMediaDirectory(profileId);
+  }
+
   async function completeSignIn(profile, token) {
     await profileServices?.records.flush();
     await secrets.writeToken(profile.id, token);
     await storage.transact(context =>
       writeDeviceEntry(context, PROFILE_ENTRY, profile),
     );
-    if (profileServices?.session.profile.id === profile.id) {
+    const previousId = profileServices?.session.profile.id;
+    if (previousId === profile.id) {
       profileServices.session.setToken(token);
       profileServices.sync.reconnect();
       return;
@@ -76,6 +90,10 @@ export function createAccountService({ device, ...shared }) {
     await nextServices.sync.pullFirstPage();
     await deletePlainFiles();
     await openProfile(nextServices);
+    if (!previousId) return;
+    await deleteReplacedProfile(previousId).catch(({ message }) =>
+      nextServices.session.logEvent('profileDeletionFailed', { message }),
+    );
   }
 
   return {
@@ -124,7 +142,7 @@ export function createAccountService({ device, ...shared }) {
       // A token or file that outlives its profile entry is never read again.
       await Promise.allSettled([
         secrets.deleteToken(),
-        files.deleteFile(getProfileMediaDirectory(files, profile.id)),
+        deleteMediaDirectory(profile.id),
         deletePlainFiles(),
       ]);
     },

@@ -86,12 +86,13 @@ function assertValidChange({ type, record }) {
  * Updates the store at once, then stores and queues `changes` in one
  * transaction. Resolves `{isStored}`; a write that failed is retried.
  * A record with no `studentId` is free play, and is not recorded.
+ * `editedAtMs` replaces the current time in last-write-wins comparisons.
  */
 export const saveRecords =
-  changes =>
+  (changes, { editedAtMs } = {}) =>
   (dispatch, getState, { clock, records }) => {
     changes.forEach(assertValidChange);
-    const nowMs = clock.now();
+    const nowMs = editedAtMs ?? clock.now();
     const edits = changes
       .filter(({ record }) => record.studentId)
       .map(({ type, record }) => {

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { selectActiveStudentId } from './account';
 import { saveRecords, selectRecords } from './records';
-import { serviceEvents } from './serviceEvents';
+import { isProfileChange } from './serviceEvents';
 
 export const MAX_SENTENCE_TILE_COUNT = 8;
 
@@ -23,8 +23,7 @@ const slice = createSlice({
       state[studentId] = draft;
     },
   },
-  extraReducers: builder =>
-    builder.addCase(serviceEvents.profileClosed, () => ({})),
+  extraReducers: builder => builder.addMatcher(isProfileChange, () => ({})),
 });
 
 export const selectSentenceDraft = state =>

@@ -1,4 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
 const createEventAction = name => createAction(`services/${name}`);
 
@@ -16,3 +16,9 @@ export const serviceEvents = {
   syncStatusChanged: createEventAction('syncStatusChanged'),
   mediaStatusesChanged: createEventAction('mediaStatusesChanged'),
 };
+
+/** A second profile can open with no `profileClosed` before it. */
+export const isProfileChange = isAnyOf(
+  serviceEvents.profileOpened,
+  serviceEvents.profileClosed,
+);

@@ -7,6 +7,7 @@ import {
 import { selectAccount, selectActiveStudentId } from './account';
 import { saveRecords, selectRecord } from './records';
 import { serviceEvents } from './serviceEvents';
+import { selectSyncStatus } from './sync';
 
 /** Returns the defaults when there is no student or no record yet. */
 export function selectSettings(
@@ -25,13 +26,18 @@ function createSettingsChange(studentId, settings) {
   };
 }
 
+/**
+ * Until the first pull has finished, the other fields may be defaults. Such an edit is
+ * backdated, so that it loses to settings that were saved on another device.
+ */
 export const updateSettings = (studentId, patch) => (dispatch, getState) => {
   const settings = selectSettings(getState(), studentId);
   const change = createSettingsChange(
     studentId,
     applySettingsPatch(settings, patch),
   );
-  return dispatch(saveRecords([change]));
+  const { hasPulled } = selectSyncStatus(getState());
+  return dispatch(saveRecords([change], hasPulled ? {} : { editedAtMs: 1 }));
 };
 
 /** A withdrawal deletes the student's media and scenes, also offline. */

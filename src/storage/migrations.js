@@ -49,10 +49,9 @@ const MIGRATIONS = [
      PRIMARY KEY (profile_id, name)
    );
 
-   CREATE TABLE log (id INTEGER PRIMARY KEY, payload TEXT NOT NULL);`,
+   CREATE TABLE log (id INTEGER PRIMARY KEY, payload TEXT NOT NULL);
 
-  // REPLACE fires no delete trigger, so the insert trigger also covers the replaced row's day.
-  `CREATE TABLE history_blocks (
+   CREATE TABLE history_blocks (
      profile_id TEXT NOT NULL,
      type TEXT NOT NULL,
      student_id TEXT NOT NULL,
@@ -61,6 +60,7 @@ const MIGRATIONS = [
      PRIMARY KEY (profile_id, type, student_id, day_index)
    );
 
+   -- REPLACE fires no delete trigger, so this one also covers the replaced row's day.
    CREATE TRIGGER invalidate_blocks_on_insert BEFORE INSERT ON records BEGIN
      DELETE FROM history_blocks
      WHERE profile_id = NEW.profile_id AND type = NEW.type

@@ -1,7 +1,6 @@
 import { createCipher } from './cipher';
 import { getSchemaVersion, migrateDatabase } from './migrations';
-
-const PROFILE_TABLES = ['records', 'queue', 'media', 'entries'];
+import { PROFILE_TABLES } from './profileRows';
 
 /**
  * @typedef {object} StorageContext The first parameter of every table function.
@@ -69,13 +68,4 @@ export async function openStorage({ database, crypto }, secrets) {
         return result;
       }),
   };
-}
-
-/** @param {StorageContext} context */
-export async function deleteProfileRows({ connection, profileId }) {
-  for (const table of PROFILE_TABLES) {
-    await connection.runAsync(`DELETE FROM ${table} WHERE profile_id = ?`, [
-      profileId,
-    ]);
-  }
 }

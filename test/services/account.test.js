@@ -1,6 +1,7 @@
 import {
   selectAccount,
   selectStudents,
+  setActiveStudent,
   signInWithCode,
   signInWithToken,
   signOut,
@@ -8,6 +9,10 @@ import {
 } from '../../src/state/account';
 import { selectPreference, setPreference } from '../../src/state/preferences';
 import { saveRecords, selectRecords } from '../../src/state/records';
+import {
+  appendSentenceTile,
+  selectSentenceDraft,
+} from '../../src/state/sentences';
 import { selectSyncStatus } from '../../src/state/sync';
 import { createFakeDatabase } from '../fakes/database';
 import { createFakeServer } from '../fakes/server';
@@ -155,6 +160,33 @@ describe('a revoked token', () => {
     expect(app.select(selectRecords, 'sentences', student.id)).toEqual([]);
     expect(app.select(selectPreference, 'isGuideMode')).toBeUndefined();
     expect(server.listRecords('sentences')).toEqual([]);
+  });
+
+  it("deletes the first profile's data when a second one signs in and nothing is unsent", async () => {
+    const app = await launchSignedInApp(server, student);
+    await saveScene(app, student.id);
+    await app.sync();
+    server.reissueCode(student);
+
+    await app.dispatch(signInWithCode(server.addStudent().code));
+
+    expect(
+      app.device.database.queryRows(
+        'SELECT type FROM records WHERE profile_id = ?',
+        [student.id],
+      ),
+    ).toEqual([]);
+    expect(listAppFiles(app)).toEqual([]);
+  });
+
+  it("does not show the child's sentence draft to a second profile", async () => {
+    const app = await launchRevokedApp();
+    app.dispatch(appendSentenceTile('water'));
+
+    await app.dispatch(signInWithCode(server.addTeacher([student]).code));
+    await app.dispatch(setActiveStudent(student.id));
+
+    expect(app.select(selectSentenceDraft).tileIds).toEqual([]);
   });
 
   it('sends the queue when the first profile returns after a second one', async () => {

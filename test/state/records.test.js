@@ -225,6 +225,30 @@ describe('settings and preferences', () => {
     });
   });
 
+  describe('an edit made before the first pull', () => {
+    async function editOnNewDevice() {
+      const { interceptRequest } = server;
+      server.interceptRequest = (request, respond) =>
+        request.path === '/sync' ? { status: 503 } : respond();
+      const newApp = await launchSignedInApp(server, student);
+      await newApp.dispatch(updateSettings(student.id, { textScale: 150 }));
+      server.interceptRequest = interceptRequest;
+      await newApp.sync();
+      return newApp.select(selectSettings);
+    }
+
+    it("does not reset the student's saved settings to the defaults", async () => {
+      await app.dispatch(updateSettings(student.id, { access: 'switchScan' }));
+      await app.sync();
+
+      expect((await editOnNewDevice()).access).toBe('switchScan');
+    });
+
+    it('replaces settings that were never edited', async () => {
+      expect((await editOnNewDevice()).textScale).toBe(150);
+    });
+  });
+
   it('keeps a preference across a relaunch', async () => {
     await app.dispatch(setPreference('isGuideMode', true));
 
