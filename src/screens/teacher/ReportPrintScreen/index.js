@@ -51,7 +51,6 @@ export default function ReportPrintScreen({ route }) {
         )
       }
     >
-      {report && <HistoryNotice isComplete={isComplete} />}
       <Card isList>
         <ListRow
           icon="calendar-outline"
@@ -60,6 +59,7 @@ export default function ReportPrintScreen({ route }) {
         />
         <CommentRow comment={comment} onChange={setComment} />
       </Card>
+      {report && <HistoryNotice isComplete={isComplete} />}
       <DiscardGuard hasChanges={comment !== ''} />
     </PrintScreen>
   );
