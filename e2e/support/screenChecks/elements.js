@@ -8,7 +8,8 @@ export function listUncoveredElements() {
   function isScrolledAway(element, x, y) {
     for (let parent = element; parent; parent = parent.parentElement) {
       const { left, top, right, bottom } = parent.getBoundingClientRect();
-      const isOutside = x < left || x > right || y < top || y > bottom;
+      // Hit testing rounds, so it finds nothing in the viewport's last half pixel.
+      const isOutside = x < left || x > right - 1 || y < top || y > bottom - 1;
       const { overflow } = getComputedStyle(parent);
       if (isOutside && /auto|scroll/.test(overflow)) return true;
     }
