@@ -1,41 +1,13 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  PointerType,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 import { SelectionContext } from '../../hooks/useSelection';
 import { useServices } from '../../hooks/useServices';
 import { createSelectionController } from '../../input/selectionController';
 import { selectSettings } from '../../state/settings';
+import { createSelectionGesture } from './selectionGesture';
 import SelectionIndicator from './SelectionIndicator';
-
-function createGesture(controller, { isEnabled, isDwell }) {
-  const forwardTouches = handleContact => event =>
-    event.changedTouches.forEach(({ id, x, y }) => handleContact({ id, x, y }));
-  const forwardHover = ({ x, y, pointerType }) => {
-    if (pointerType !== PointerType.TOUCH) {
-      controller.handleHover({ x, y });
-    }
-  };
-  // The manual gesture never activates, so an adult's plain controls still work.
-  const contact = Gesture.Manual()
-    .enabled(isEnabled)
-    .runOnJS(true)
-    .onTouchesDown(forwardTouches(controller.handleDown))
-    .onTouchesMove(forwardTouches(controller.handleMove))
-    .onTouchesUp(forwardTouches(controller.handleUp))
-    .onTouchesCancelled(controller.handleCancel);
-  const hover = Gesture.Hover()
-    .enabled(isEnabled && isDwell)
-    .runOnJS(true)
-    .onBegin(forwardHover)
-    .onUpdate(forwardHover)
-    .onFinalize(() => controller.handleHover(null));
-  return Gesture.Simultaneous(contact, hover);
-}
 
 /** Tells `controller` when speech or a sound, other than a background loop, plays. */
 function subscribeToAudio({ speech, sound }, controller) {
@@ -88,7 +60,7 @@ export default function SelectionLayer({ children }) {
 
   const gesture = useMemo(
     () =>
-      createGesture(controller, {
+      createSelectionGesture(controller, {
         isEnabled,
         isDwell: appliedAccess === 'dwell',
       }),
