@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -7,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useStyles } from '../../hooks/useTheme';
 import { ADULT_CONTENT_WIDTH, PAGE_MARGIN } from '../../theme';
 import ScreenFrame from '../ScreenFrame';
@@ -31,6 +33,9 @@ export default function AdultScreen({
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const ownScrollViewRef = useRef(null);
+  const appliedScrollViewRef = scrollViewRef ?? ownScrollViewRef;
+  useFocusedInputScroll(appliedScrollViewRef);
   const bottomPadding = { paddingBottom: insets.bottom + PAGE_MARGIN };
   const contentStyle = [
     styles.column,
@@ -60,7 +65,7 @@ export default function AdultScreen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {isScrollable ? (
           <ScrollView
-            ref={scrollViewRef}
+            ref={appliedScrollViewRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={contentStyle}
           >
