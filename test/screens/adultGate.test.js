@@ -90,3 +90,15 @@ it('stays open while the photo picker is in front', async () => {
   await moveToBackground();
   expect(queryGate()).toBeNull();
 });
+
+it('locks on backgrounding while Sign-in covers an adult screen', async () => {
+  const server = createFakeServer();
+  const student = server.addStudent();
+  const { services } = await renderApp({ server, account: student });
+  server.reissueCode(student);
+  await act(() => services.sync.syncNow());
+  await openAdultArea();
+  await pressControl('다시 로그인');
+  await moveToBackground();
+  expect(queryGate()).toBeOnTheScreen();
+});
