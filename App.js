@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -13,10 +12,20 @@ import { createServices } from './src/services';
 import { createStore } from './src/state/store';
 import { i18n } from './src/translations';
 
+// Android can recreate the activity, and so mount App again, in the same JavaScript runtime.
+const instancesByDevice = new WeakMap();
+
+function getAppInstance(device, config) {
+  if (!instancesByDevice.has(device)) {
+    const services = createServices({ device, config });
+    instancesByDevice.set(device, { services, store: createStore(services) });
+  }
+  return instancesByDevice.get(device);
+}
+
 /** `device` holds one adapter per hardware capability; `config` holds the server's address. */
 export default function App({ device, config }) {
-  const [services] = useState(() => createServices({ device, config }));
-  const [store] = useState(() => createStore(services));
+  const { services, store } = getAppInstance(device, config);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -53,10 +53,23 @@ export async function renderApp({ server, account, deviceOverrides }) {
   return { device, services: createServices.mock.results.at(-1).value };
 }
 
+/** Mounts the app again on the same `device`, as Android does when it recreates the activity. */
+export async function remountApp(device) {
+  await screen.unmountAsync();
+  await renderAsync(<App device={device} config={CONFIG} />);
+  await screen.findAllByRole('button');
+}
+
 /** Selects a child's control, as a screen reader would. */
 export async function selectTarget(name) {
   const target = await screen.findByRole('button', { name });
   await act(async () => fireEvent(target, 'accessibilityAction'));
+}
+
+export async function selectTargets(names) {
+  for (const name of names) {
+    await selectTarget(name);
+  }
 }
 
 /** Presses an adult's control. */
