@@ -1,7 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSelectionTarget } from '../../hooks/useSelection';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+// iOS activates through onAccessibilityTap, and would read this action's name aloud.
+const ACCESSIBILITY_ACTIONS = Platform.select({
+  android: [{ name: 'activate' }],
+});
 
 /**
  * A child's control, which works with every access method. Controls with the
@@ -24,6 +27,7 @@ export default function Selectable({
     isPlainTouch,
     disabled,
   });
+  const activateTarget = disabled ? undefined : () => onSelect();
   return (
     <View
       ref={ref}
@@ -32,7 +36,8 @@ export default function Selectable({
       aria-label={label}
       aria-disabled={disabled}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={disabled ? undefined : () => onSelect()}
+      onAccessibilityAction={activateTarget}
+      onAccessibilityTap={activateTarget}
       collapsable={false}
       style={[style, isPressed && styles.pressed]}
       {...viewProps}
