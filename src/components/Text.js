@@ -6,7 +6,7 @@ import { TEXT_VARIANTS } from '../theme';
 /** Android breaks Korean between any two syllables unless U+2060 joins them. */
 function keepWordsTogether(children) {
   return Platform.OS === 'android' && typeof children === 'string'
-    ? children.replace(/([가-힣0-9])(?=[가-힣])/g, '$1\u2060')
+    ? children.replace(/([가-힣0-9A-Za-z%])(?=[가-힣])/g, '$1\u2060')
     : children;
 }
 

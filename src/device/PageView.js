@@ -14,6 +14,8 @@ function PageView({ html, width, height }) {
       originWhitelist={ALL_ORIGINS}
       javaScriptEnabled={false}
       scrollEnabled={false}
+      // An iPad's default desktop mode ignores the viewport tag.
+      contentMode="mobile"
       textZoom={100}
       // Android otherwise enlarges small text, which the printed page does not.
       minimumFontSize={1}

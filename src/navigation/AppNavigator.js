@@ -11,7 +11,8 @@ import { useGateRelock } from './useGateRelock';
 
 const Stack = createNativeStackNavigator();
 
-const SCREEN_OPTIONS = { headerShown: false };
+// On iOS 26 a back swipe would otherwise start anywhere, also on a slider or a hotspot.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const DOCUMENT_TITLE = { enabled: false };
 
 // A child's targets never move under a finger, and an edge swipe never leaves

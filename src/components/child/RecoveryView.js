@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useStyles } from '../../hooks/useTheme';
 import { PAGE_MARGIN } from '../../theme';
@@ -23,6 +23,15 @@ export default function RecoveryView({ onRecover }) {
     const timer = setTimeout(onRecover, RECOVERY_DELAY_MS);
     return () => clearTimeout(timer);
   }, [speech, sound, t, onRecover]);
+
+  // No navigator is mounted, so Android Back would leave the app.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => true,
+    );
+    return () => subscription.remove();
+  }, []);
 
   return (
     <SelectionScope>

@@ -90,7 +90,8 @@ export default function StudentPickerScreen({ route }) {
 const createStyles = ({ colors, surface }) =>
   StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-    cell: { width: '50%', padding: CELL_PADDING },
+    // Rounding can make two cells of 50 % wrap on Android.
+    cell: { width: '49.9%', padding: CELL_PADDING },
     narrowCell: { width: '33.3%' },
     tile: {
       flexGrow: 1,
