@@ -1,6 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServer } from '../fakes/server';
-import { findText, pressControl, renderApp } from '../support/renderApp';
+import {
+  findText,
+  openAdultArea,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 
 const getWebView = () => screen.getByTestId('web-sign-in');
 const queryProgress = () =>
@@ -51,5 +56,16 @@ it('returns to the sign-in page after the server refuses the token', async () =>
   await openCenterSignIn();
   await emitWebViewEvent('token', 'revoked-token');
   await pressControl('다시 시도');
+  expect(getWebView()).toBeOnTheScreen();
+});
+
+it("renders the center's pages from Teacher Home", async () => {
+  const server = createFakeServer();
+  await renderApp({
+    server,
+    account: server.addTeacher([server.addStudent()]),
+  });
+  await openAdultArea();
+  await pressControl('학생 관리');
   expect(getWebView()).toBeOnTheScreen();
 });
