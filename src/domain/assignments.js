@@ -1,7 +1,35 @@
-/** Returns the assignments of `date` (YYYY-MM-DD): homework first, then by `order`. */
+export const ASSIGNMENT_STATUSES = ['pending', 'inProgress', 'done'];
+
+const getStatusIndex = ({ status }) => ASSIGNMENT_STATUSES.indexOf(status);
+
+/** Tells whether two assignments give one student the same activity on the same date. */
+export function isSameAssignment(first, second) {
+  return (
+    first.activityId === second.activityId &&
+    first.studentId === second.studentId &&
+    first.date === second.date
+  );
+}
+
+/** The most advanced status wins, then the lowest id, so that every device keeps the same one. */
+function isSuperseded(assignment, other) {
+  const difference = getStatusIndex(other) - getStatusIndex(assignment);
+  return (
+    isSameAssignment(assignment, other) &&
+    (difference === 0 ? other.id < assignment.id : difference > 0)
+  );
+}
+
+/**
+ * Returns the assignments of `date` (YYYY-MM-DD): homework first, then by `order`.
+ * An activity that two offline teachers both assigned is listed once.
+ */
 export function getDailyPlan(assignments, date) {
-  return assignments
-    .filter(assignment => assignment.date === date)
+  const candidates = assignments.filter(assignment => assignment.date === date);
+  return candidates
+    .filter(
+      assignment => !candidates.some(other => isSuperseded(assignment, other)),
+    )
     .sort(
       (a, b) =>
         Number(b.isHomework) - Number(a.isHomework) ||
@@ -10,7 +38,7 @@ export function getDailyPlan(assignments, date) {
     );
 }
 
-/** Returns the first assignment of `activityId` on `date` that is not done, or undefined. */
+/** Returns the assignment of `activityId` on `date`, or undefined if it is absent or done. */
 export function findOpenAssignment(assignments, activityId, date) {
   return getDailyPlan(assignments, date).find(
     assignment =>

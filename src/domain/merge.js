@@ -1,6 +1,6 @@
+import { ASSIGNMENT_STATUSES } from './assignments';
 import { getConsent } from './consent';
 
-const ASSIGNMENT_STATUSES = ['pending', 'inProgress', 'done'];
 const PLAN_FIELDS = ['activityId', 'date', 'isHomework', 'order'];
 
 /** Returns `max(nowMs, previous + 1 ms)`, so an edit always beats the version it replaces. */

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getActivity } from '../content/activities';
+import { isSameAssignment } from '../domain/assignments';
 import {
   createActivityRecords,
   groupActivityCopies,
@@ -63,8 +64,15 @@ export const saveAssignments =
       ),
     );
 
-export const deleteAssignment = ({ studentId, id }) =>
-  deleteRecords([{ type: 'assignments', studentId, id }]);
+/** Also deletes another teacher's duplicate, which would otherwise replace `assignment` in the plan. */
+export const deleteAssignment = assignment => (dispatch, getState) =>
+  dispatch(
+    deleteRecords(
+      selectRecords(getState(), 'assignments', assignment.studentId)
+        .filter(other => isSameAssignment(assignment, other))
+        .map(({ studentId, id }) => ({ type: 'assignments', studentId, id })),
+    ),
+  );
 
 /** The teacher-made activities of all students, as `[{record, studentIds}]`. */
 export const selectCustomActivities = createSelector(

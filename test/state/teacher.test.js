@@ -1,5 +1,6 @@
 import { selectActiveStudentId } from '../../src/state/account';
 import {
+  deleteAssignment,
   deleteCustomActivity,
   saveAssignments,
   saveCustomActivity,
@@ -17,6 +18,7 @@ import {
   switchStudent,
 } from '../../src/state/sessions';
 import { createFakeServer } from '../fakes/server';
+import { createAssignmentChange } from '../support/recordFactories';
 import { launchSignedInApp } from '../support/testApp';
 
 let server, first, second, teacher, app;
@@ -103,6 +105,17 @@ describe('sessions', () => {
     await app.dispatch(startSession(first.id));
     app.device.database.isFull = true;
     expect(await typeNotes('메모')).toEqual({ isStored: false });
+  });
+});
+
+describe('assignments', () => {
+  it("deletes another teacher's duplicate with the assignment", async () => {
+    const records = [0, 1].map(
+      order => createAssignmentChange(first.id, { order }).record,
+    );
+    await app.dispatch(saveAssignments(records));
+    await app.dispatch(deleteAssignment(records[0]));
+    expect(app.select(selectRecords, 'assignments', first.id)).toEqual([]);
   });
 });
 

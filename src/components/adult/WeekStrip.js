@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getDailyPlan } from '../../domain/assignments';
 import { getPlanProgress } from '../../domain/classSummary';
 import {
   addDays,
@@ -117,7 +118,7 @@ export default function WeekStrip({
             key={date}
             role={role}
             date={date}
-            plan={assignments.filter(assignment => assignment.date === date)}
+            plan={getDailyPlan(assignments, date)}
             isToday={date === today}
             isChecked={selectedDates.includes(date)}
             disabled={date < minDate}
