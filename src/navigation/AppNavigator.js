@@ -7,6 +7,7 @@ import { useEffect } from 'react';
 import { ROUTES } from './routeNames';
 import { ADULT_SCREENS, CHILD_SCREENS, ENTRY_SCREENS } from './screens';
 import SectionsScreen from './SectionsScreen';
+import StudentGuard from './StudentGuard';
 import { useGateRelock } from './useGateRelock';
 
 const Stack = createNativeStackNavigator();
@@ -31,6 +32,12 @@ function renderScreens(loaders) {
   ));
 }
 
+function renderAdultLayout({ route, children }) {
+  return (
+    <StudentGuard studentId={route.params?.studentId}>{children}</StudentGuard>
+  );
+}
+
 /** Launches on Today, or on Sign-in when the device has no profile. */
 export default function AppNavigator({ isSignedIn }) {
   const navigationRef = useNavigationContainerRef();
@@ -52,7 +59,9 @@ export default function AppNavigator({ isSignedIn }) {
           {renderScreens(STACK_CHILD_SCREENS)}
           {renderScreens(ENTRY_SCREENS)}
         </Stack.Group>
-        {renderScreens(ADULT_SCREENS)}
+        <Stack.Group screenLayout={renderAdultLayout}>
+          {renderScreens(ADULT_SCREENS)}
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

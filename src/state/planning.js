@@ -7,6 +7,7 @@ import {
 } from '../domain/customActivities';
 import { planAssignments, planWeekCopy } from '../domain/planning';
 import { selectStudents } from './account';
+import { dispatchWrites } from './dispatchWrites';
 import {
   deleteRecords,
   saveRecords,
@@ -93,27 +94,9 @@ const saveActivityCopies = (activityId, draft) =>
     })),
   );
 
-/**
- * Creates an activity when `activityId` is undefined. A student whose copy another teacher
- * deleted has a permanent tombstone for that id, and gets a copy with a new id.
- */
-export const saveCustomActivity =
-  (activityId, draft) =>
-  async (dispatch, getState, { createId }) => {
-    const id = activityId ?? createId();
-    const result = await dispatch(saveActivityCopies(id, draft));
-    const studentIds = draft.studentIds.filter(
-      studentId => !selectHasActivity(getState(), studentId, id),
-    );
-    return studentIds.length === 0
-      ? result
-      : dispatch(saveActivityCopies(createId(), { ...draft, studentIds }));
-  };
-
-/** Deletes the students' copies and their assignments. Trials and runs stay. */
+/** Deletes the copies of `studentIds` and their assignments. Trials and runs stay. */
 export const deleteCustomActivity =
-  ({ record: { id: activityId }, studentIds }) =>
-  (dispatch, getState) =>
+  (activityId, studentIds) => (dispatch, getState) =>
     dispatch(
       deleteRecords(
         studentIds.flatMap(studentId => [
@@ -124,3 +107,24 @@ export const deleteCustomActivity =
         ]),
       ),
     );
+
+/**
+ * Creates an activity when `activityId` is undefined, and deletes the copies of
+ * `removedStudentIds`. A student whose copy was deleted earlier has a permanent
+ * tombstone for that id, and gets a copy with a new id.
+ */
+export const saveCustomActivity =
+  (activityId, draft, removedStudentIds = []) =>
+  async (dispatch, getState, { createId }) => {
+    const id = activityId ?? createId();
+    const result = await dispatchWrites(dispatch, [
+      saveActivityCopies(id, draft),
+      deleteCustomActivity(id, removedStudentIds),
+    ]);
+    const studentIds = draft.studentIds.filter(
+      studentId => !selectHasActivity(getState(), studentId, id),
+    );
+    return studentIds.length === 0
+      ? result
+      : dispatch(saveActivityCopies(createId(), { ...draft, studentIds }));
+  };

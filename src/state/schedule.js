@@ -13,6 +13,7 @@ import {
   mergeItems,
 } from '../domain/scheduleItems';
 import { selectActiveStudentId } from './account';
+import { dispatchWrites } from './dispatchWrites';
 import { freePlayCompletionChanged } from './freePlay';
 import { deleteRecords, saveRecords, selectRecords } from './records';
 
@@ -106,14 +107,13 @@ export const deleteOwnItem = (studentId, item) => (dispatch, getState) => {
 /** Replaces the Now/Next pair with `entries` (`{label, imageRef}`); an empty list clears it. */
 export const setAdultPair =
   (studentId, entries, date) =>
-  async (dispatch, getState, { createId }) => {
+  (dispatch, getState, { createId }) => {
     const previousItems = selectScheduleItems(getState(), studentId).filter(
       ({ kind }) => kind === 'nowNext',
     );
     const pair = createAdultPair(entries, { pairId: createId(), date });
-    const results = await Promise.all([
-      dispatch(saveItems(studentId, pair)),
-      dispatch(deleteItems(studentId, previousItems)),
+    return dispatchWrites(dispatch, [
+      saveItems(studentId, pair),
+      deleteItems(studentId, previousItems),
     ]);
-    return { isStored: results.every(({ isStored }) => isStored) };
   };

@@ -1,4 +1,5 @@
 import { selectAccount, selectStudents, setActiveStudent } from './account';
+import { dispatchWrites } from './dispatchWrites';
 import { selectPreference, setPreference } from './preferences';
 import { saveRecords } from './records';
 
@@ -19,12 +20,6 @@ export const selectIsGuideMode = state =>
 
 export const setGuideMode = isGuideMode =>
   setPreference(GUIDE_MODE_KEY, isGuideMode);
-
-/** Dispatches `thunks` synchronously and in order. Resolves `{isStored}`. */
-async function dispatchWrites(dispatch, thunks) {
-  const results = await Promise.all(thunks.map(thunk => dispatch(thunk)));
-  return { isStored: results.every(result => result.isStored) };
-}
 
 const saveSession = record => saveRecords([{ type: 'sessions', record }]);
 

@@ -166,9 +166,22 @@ describe('custom activities', () => {
     ]);
   });
 
+  it("deletes a removed student's copy and assignments on an edit", async () => {
+    const { id } = (await assignCustomActivity()).record;
+    await app.dispatch(
+      saveCustomActivity(id, { ...draft, studentIds: [second.id] }, [first.id]),
+    );
+    expect(app.select(selectCustomActivities)).toMatchObject([
+      { studentIds: [second.id] },
+    ]);
+    expect(app.select(selectRecords, 'assignments', first.id)).toEqual([]);
+  });
+
   it('gives a new copy to a student whose earlier copy was deleted', async () => {
     const custom = await assignCustomActivity();
-    await app.dispatch(deleteCustomActivity(custom));
+    await app.dispatch(
+      deleteCustomActivity(custom.record.id, custom.studentIds),
+    );
     await app.dispatch(
       saveCustomActivity(custom.record.id, {
         ...draft,
@@ -183,7 +196,9 @@ describe('custom activities', () => {
   it("deletes an activity and its assignments from the child's device", async () => {
     const custom = await assignCustomActivity();
     const childApp = await launchSignedInApp(server, first);
-    await app.dispatch(deleteCustomActivity(custom));
+    await app.dispatch(
+      deleteCustomActivity(custom.record.id, custom.studentIds),
+    );
     await app.sync();
     await childApp.sync();
     expect(childApp.select(selectRecords, 'activities')).toEqual([]);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AdultScreen from './AdultScreen';
 import EmptyState from './EmptyState';
 
-/** Stands for a screen whose teacher-made activity was deleted while it was open. */
+/** Replaces a screen whose teacher-made activity was deleted while it was open. */
 export default function MissingActivityScreen({ title }) {
   const { t } = useTranslation();
   return (

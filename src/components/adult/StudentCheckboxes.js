@@ -6,20 +6,18 @@ import { selectStudents } from '../../state/account';
 import Avatar from '../Avatar';
 import CheckChip from './CheckChip';
 
-/** Selects any number of the device's students. `lockedIds` cannot be deselected. */
-export default function StudentCheckboxes({ value, lockedIds = [], onChange }) {
+/** Selects any number of the device's students. */
+export default function StudentCheckboxes({ value, onChange }) {
   const { t } = useTranslation();
   const students = useSelector(selectStudents);
-  const editableIds = students
-    .map(({ id }) => id)
-    .filter(id => !lockedIds.includes(id));
+  const allIds = students.map(({ id }) => id);
   return (
     <View style={styles.chips}>
-      {editableIds.length > 1 && (
+      {allIds.length > 1 && (
         <CheckChip
           label={t('assign.allStudents')}
-          isChecked={includesAll(value, editableIds)}
-          onPress={() => onChange(toggleGroup(value, editableIds))}
+          isChecked={includesAll(value, allIds)}
+          onPress={() => onChange(toggleGroup(value, allIds))}
         />
       )}
       {students.map(student => (
@@ -28,7 +26,7 @@ export default function StudentCheckboxes({ value, lockedIds = [], onChange }) {
           label={student.displayLabel}
           leading={<Avatar student={student} size={28} />}
           isChecked={value.includes(student.id)}
-          disabled={lockedIds.includes(student.id)}
+
           onPress={() => onChange(toggleValue(value, student.id))}
         />
       ))}

@@ -14,7 +14,8 @@ export default {
   kinds: { listen: '듣고 찾기', match: '같은 그림 찾기' },
   wordsHint: '선택지 수보다 낱말이 적으면 고른 낱말만 보기로 나와요.',
   students: '받을 학생',
-  studentsHint: '이미 받은 학생은 뺄 수 없고, 다른 학생은 더할 수 있어요.',
+  removalWarning:
+    '저장하면 {{students}}의 이 활동과 과제가 사라지고, 학습 분석에서도 빠져요.',
   guideText: '지도 메모 (선택)',
   guideTextHint: '지도 모드에서 첫 안내로 나와요. 정답은 쓰지 마세요.',
   errors: {
@@ -26,6 +27,6 @@ export default {
   saved: '활동을 저장했어요',
   delete: '활동 지우기',
   deleteMessage:
-    '받은 학생 모두에게서 활동과 그 과제가 사라져요. 학습 기록은 남아요.',
+    '받은 학생 모두의 이 활동과 과제가 사라지고, 학습 분석에서도 빠져요.',
   deleted: '활동을 지웠어요',
 };

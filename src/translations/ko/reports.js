@@ -77,7 +77,6 @@ export default {
     notPlayed: '이 기간에 안 했어요',
     runs: '{{count}}번 놀이',
     guide: '지도안 보기',
-    missing: '이 활동은 지워졌어요',
   },
   levels: {
     title: '단계',

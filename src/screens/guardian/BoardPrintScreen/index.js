@@ -58,7 +58,7 @@ export default function BoardPrintScreen({ route }) {
   return (
     <PrintScreen
       title={t('print.board.title')}
-      subtitle={student?.displayLabel}
+      subtitle={student.displayLabel}
       page={page}
       emptyState={
         <EmptyState

@@ -52,7 +52,7 @@ export default function ConsentScreen({ route }) {
   return (
     <AdultScreen
       title={t('consent.title')}
-      subtitle={student?.displayLabel}
+      subtitle={student.displayLabel}
       footer={isGuardian && action}
     >
       {mediaConsent ? (

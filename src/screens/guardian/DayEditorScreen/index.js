@@ -22,7 +22,7 @@ export default function DayEditorScreen({ navigation, route }) {
   return (
     <AdultScreen
       title={t('dayEditor.title')}
-      subtitle={student?.displayLabel}
+      subtitle={student.displayLabel}
       footer={!isPair && <ItemListActions studentId={studentId} kind={kind} />}
     >
       <ChipRow

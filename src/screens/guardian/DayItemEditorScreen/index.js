@@ -15,6 +15,7 @@ import {
 } from '../../../config/limits';
 import { getNextOrder, listSiblings } from '../../../domain/scheduleItems';
 import { useServices } from '../../../hooks/useServices';
+import { useStudent } from '../../../hooks/useStudent';
 import { ROUTES } from '../../../navigation/routeNames';
 import { saveItems, selectScheduleItems } from '../../../state/schedule';
 
@@ -22,6 +23,7 @@ import { saveItems, selectScheduleItems } from '../../../state/schedule';
 export default function DayItemEditorScreen({ navigation, route }) {
   const { studentId, kind, parentId, itemId } = route.params;
   const { t } = useTranslation();
+  const student = useStudent(studentId);
   const { submitForm, isSubmitting } = useFormSubmit();
   const { speech, createId } = useServices();
   const items = useSelector(state => selectScheduleItems(state, studentId));
@@ -71,6 +73,7 @@ export default function DayItemEditorScreen({ navigation, route }) {
   return (
     <AdultScreen
       title={t(`dayEditor.kinds.${kind}.${itemId ? 'edit' : 'add'}`)}
+      subtitle={student.displayLabel}
       footer={
         <Button
           label={t('common.save')}

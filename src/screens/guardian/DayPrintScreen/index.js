@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import EmptyState from '../../../components/adult/EmptyState';
 import PrintScreen from '../../../components/print/PrintScreen';
 import { useScheduleItems } from '../../../hooks/useScheduleItems';
+import { useStudent } from '../../../hooks/useStudent';
 import { createItemsPage } from '../../../printing/pages/dayItems';
 import { selectScheduleItem } from '../../../state/schedule';
 import { selectSettings } from '../../../state/settings';
@@ -12,6 +13,7 @@ import { selectSettings } from '../../../state/settings';
 export default function DayPrintScreen({ route }) {
   const { studentId, kind, parentId } = route.params;
   const { t } = useTranslation();
+  const student = useStudent(studentId);
   const items = useScheduleItems(kind, { parentId, studentId });
   const task = useSelector(state =>
     selectScheduleItem(state, parentId, studentId),
@@ -27,6 +29,7 @@ export default function DayPrintScreen({ route }) {
   return (
     <PrintScreen
       title={t('dayEditor.print.action')}
+      subtitle={student.displayLabel}
       page={page}
       emptyState={<EmptyState title={t(`dayEditor.kinds.${kind}.empty`)} />}
     />

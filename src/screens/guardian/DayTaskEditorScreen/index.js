@@ -7,6 +7,7 @@ import ItemListEditor from '../../../components/adult/ItemListEditor';
 import ItemListActions from '../../../components/adult/ItemListEditor/ItemListActions';
 import ListRow from '../../../components/adult/ListRow';
 import Picture from '../../../components/Picture';
+import { useStudent } from '../../../hooks/useStudent';
 import { ROUTES } from '../../../navigation/routeNames';
 import { selectScheduleItem } from '../../../state/schedule';
 
@@ -14,6 +15,7 @@ import { selectScheduleItem } from '../../../state/schedule';
 export default function DayTaskEditorScreen({ navigation, route }) {
   const { studentId, itemId } = route.params;
   const { t } = useTranslation();
+  const student = useStudent(studentId);
   const task = useSelector(state =>
     selectScheduleItem(state, itemId, studentId),
   );
@@ -30,7 +32,11 @@ export default function DayTaskEditorScreen({ navigation, route }) {
     navigation.navigate(ROUTES.dayItemEditor, { studentId, kind, itemId: id });
   const listProps = { studentId, kind: 'taskStep', parentId: itemId };
   return (
-    <AdultScreen title={title} footer={<ItemListActions {...listProps} />}>
+    <AdultScreen
+      title={title}
+      footer={<ItemListActions {...listProps} />}
+      subtitle={student.displayLabel}
+    >
       <Card isList>
         <ListRow
           title={task.label}

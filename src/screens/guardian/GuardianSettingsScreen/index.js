@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import AdultScreen from '../../../components/adult/AdultScreen';
+import BelowFold from '../../../components/adult/BelowFold';
+import Columns, { Column } from '../../../components/adult/Columns';
 import DeviceLinks from '../../../components/adult/DeviceLinks';
 import DeviceNotices from '../../../components/adult/DeviceNotices';
 import { showToast } from '../../../components/adult/Toast';
@@ -33,20 +35,31 @@ export default function GuardianSettingsScreen({ route }) {
   const sectionProps = { settings, onChange: changeSettings };
   return (
     <AdultScreen
+      isWide
       title={
         isTeacher
-          ? t('guardian.teacherTitle', { student: student?.displayLabel })
+          ? t('guardian.teacherTitle', { student: student.displayLabel })
           : t('guardian.title')
       }
       accessory={<Avatar student={student} size={44} />}
     >
       <DeviceNotices />
-      <ToolLinks studentId={studentId} isTeacher={isTeacher} />
-      <ActivitySection {...sectionProps} />
-      <DisplaySection {...sectionProps} />
-      <AccessSection studentId={studentId} {...sectionProps} />
-      <SpeechSection {...sectionProps} />
-      {!isTeacher && <DeviceLinks />}
+      <Columns>
+        <Column>
+          <ToolLinks studentId={studentId} isTeacher={isTeacher} />
+          <ActivitySection {...sectionProps} />
+          <BelowFold>
+            <DisplaySection {...sectionProps} />
+          </BelowFold>
+        </Column>
+        <Column>
+          <BelowFold>
+            <AccessSection studentId={studentId} {...sectionProps} />
+            <SpeechSection {...sectionProps} />
+            {!isTeacher && <DeviceLinks />}
+          </BelowFold>
+        </Column>
+      </Columns>
     </AdultScreen>
   );
 }

@@ -66,7 +66,7 @@ export default function SceneListScreen({ navigation, route }) {
   return (
     <AdultScreen
       title={t('scenes.title')}
-      subtitle={student?.displayLabel}
+      subtitle={student.displayLabel}
       footer={
         <Button
           icon="add"

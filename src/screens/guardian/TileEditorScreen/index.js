@@ -14,6 +14,7 @@ import { useFormSubmit } from '../../../components/adult/useFormSubmit';
 import Text from '../../../components/Text';
 import { MAX_LABEL_LENGTH } from '../../../config/limits';
 import { isSameDraft, listMissingFields } from '../../../domain/tileDrafts';
+import { useStudent } from '../../../hooks/useStudent';
 import { deleteCustomWord, saveTile } from '../../../state/tiles';
 import CustomWordFields from './components/CustomWordFields';
 import VoiceField from './components/VoiceField';
@@ -25,6 +26,7 @@ import { useVoiceRecording } from './hooks/useVoiceRecording';
 export default function TileEditorScreen({ route }) {
   const { studentId, tileId } = route.params;
   const { t } = useTranslation();
+  const student = useStudent(studentId);
   const { submitForm, isSubmitting } = useFormSubmit();
   const template = useTileTemplate(studentId, tileId);
   const { record, draft, hasChanges, updateDraft } = useTileDraft(
@@ -77,6 +79,7 @@ export default function TileEditorScreen({ route }) {
   return (
     <AdultScreen
       title={t(tileId ? 'tiles.editor.title' : 'tiles.add')}
+      subtitle={student.displayLabel}
       accessory={deleteButton}
       footer={footer}
     >

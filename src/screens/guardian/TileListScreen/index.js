@@ -31,7 +31,7 @@ export default function TileListScreen({ navigation, route }) {
   return (
     <AdultScreen
       title={t('tiles.title')}
-      subtitle={student?.displayLabel}
+      subtitle={student.displayLabel}
       accessory={
         isWordTab && (
           <Button

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ActivityThumbnail from '../../../components/adult/ActivityThumbnail';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import Button from '../../../components/adult/Button';
-import EmptyState from '../../../components/adult/EmptyState';
+import MissingActivityScreen from '../../../components/adult/MissingActivityScreen';
 import HelpCards from '../../../components/reports/HelpCards';
 import ReportContent from '../../../components/reports/ReportContent';
 import ReportOverview from '../../../components/reports/ReportOverview';
@@ -41,12 +41,8 @@ export default function ActivityAnalysisScreen({ navigation, route }) {
   const [periodId, setPeriodId] = useState(route.params.periodId);
   const { report, ...state } = useReport({ studentId, periodId, activityId });
 
-  if (!student || !activity) {
-    return (
-      <AdultScreen title={t('reports.title')}>
-        <EmptyState title={t('reports.activities.missing')} />
-      </AdultScreen>
-    );
+  if (!activity) {
+    return <MissingActivityScreen title={t('reports.title')} />;
   }
 
   return (

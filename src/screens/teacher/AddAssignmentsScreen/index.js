@@ -8,6 +8,7 @@ import SectionHeading from '../../../components/adult/SectionHeading';
 import StudentCheckboxes from '../../../components/adult/StudentCheckboxes';
 import { useFormSubmit } from '../../../components/adult/useFormSubmit';
 import Text from '../../../components/Text';
+import { useLinkedStudentIds } from '../../../hooks/useLinkedStudentIds';
 import {
   saveAssignments,
   selectPlannedAssignments,
@@ -34,7 +35,8 @@ export default function AddAssignmentsScreen({ route }) {
   const { t } = useTranslation();
   const store = useStore();
   const { submitForm, isSubmitting } = useFormSubmit();
-  const [studentIds, setStudentIds] = useState(route.params.studentIds);
+  const [selectedIds, setStudentIds] = useState(route.params.studentIds);
+  const studentIds = useLinkedStudentIds(selectedIds);
   const [dates, setDates] = useState([route.params.date]);
   const [items, setItems] = useState([]);
   const form = { studentIds, dates, items };

@@ -14,6 +14,7 @@ import {
   listInvalidFields,
 } from '../../../domain/customActivities';
 import { getDisplayForm } from '../../../domain/grammar';
+import { useLinkedStudentIds } from '../../../hooks/useLinkedStudentIds';
 import { selectStudents } from '../../../state/account';
 import { isEqualJson } from '../../../state/isEqualJson';
 import {
@@ -41,7 +42,14 @@ export default function CustomActivityEditorScreen({ route }) {
   const [initialDraft] = useState(() =>
     createActivityDraft(stored?.record, stored?.studentIds ?? studentIds),
   );
-  const [draft, setDraft] = useState(initialDraft);
+  const [fields, setFields] = useState(initialDraft);
+  const draft = {
+    ...fields,
+    studentIds: useLinkedStudentIds(fields.studentIds),
+  };
+  const removedStudentIds = useLinkedStudentIds(
+    stored ? initialDraft.studentIds : [],
+  ).filter(id => !draft.studentIds.includes(id));
   const [hasSubmitted, setSubmitted] = useState(false);
   const invalidFields = listInvalidFields(draft, getSpokenForm);
 
@@ -53,13 +61,16 @@ export default function CustomActivityEditorScreen({ route }) {
     }
     // If another device deleted the activity meanwhile, the draft gets a new id.
     submitForm(
-      saveCustomActivity(stored?.record.id, draft),
+      saveCustomActivity(stored?.record.id, draft, removedStudentIds),
       t('customActivity.saved'),
     );
   }
 
   function deleteActivity() {
-    submitForm(deleteCustomActivity(stored), t('customActivity.deleted'));
+    submitForm(
+      deleteCustomActivity(activityId, stored.studentIds),
+      t('customActivity.deleted'),
+    );
   }
 
   return (
@@ -89,14 +100,14 @@ export default function CustomActivityEditorScreen({ route }) {
       {hasStudents ? (
         <ActivityFields
           draft={draft}
-          ownerIds={stored?.studentIds ?? []}
+          removedStudentIds={removedStudentIds}
           invalidFields={hasSubmitted ? invalidFields : []}
-          onChange={patch => setDraft(current => ({ ...current, ...patch }))}
+          onChange={patch => setFields(current => ({ ...current, ...patch }))}
         />
       ) : (
         <NoStudentsCard />
       )}
-      <DiscardGuard hasChanges={!isEqualJson(draft, initialDraft)} />
+      <DiscardGuard hasChanges={!isEqualJson(fields, initialDraft)} />
     </AdultScreen>
   );
 }

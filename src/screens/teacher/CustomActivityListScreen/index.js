@@ -6,6 +6,7 @@ import Button from '../../../components/adult/Button';
 import Card from '../../../components/adult/Card';
 import EmptyState from '../../../components/adult/EmptyState';
 import ListRow from '../../../components/adult/ListRow';
+import { formatStudentLabels } from '../../../domain/students';
 import { useCustomActivities } from '../../../hooks/useCustomActivities';
 import { ROUTES } from '../../../navigation/routeNames';
 import { selectStudents } from '../../../state/account';
@@ -21,10 +22,7 @@ export default function CustomActivityListScreen({ navigation }) {
     t('customActivity.summary', {
       kind: t(`customActivity.kinds.${itemsJson.kind}`),
       count: itemsJson.lexemeIds.length,
-      students: students
-        .filter(({ id }) => studentIds.includes(id))
-        .map(student => student.displayLabel)
-        .join(', '),
+      students: formatStudentLabels(students, studentIds),
     });
 
   return (

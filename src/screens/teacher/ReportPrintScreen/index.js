@@ -27,7 +27,7 @@ export default function ReportPrintScreen({ route }) {
   const period = getPeriod(periodId);
   const page = useMemo(
     () =>
-      student && report?.activities.some(summary => summary.lastPlayedAt)
+      report?.activities.some(summary => summary.lastPlayedAt)
         ? createReportPage({ student, report, comment })
         : null,
     [student, report, comment],
@@ -36,7 +36,7 @@ export default function ReportPrintScreen({ route }) {
   return (
     <PrintScreen
       title={t('reports.print.title')}
-      subtitle={student?.displayLabel}
+      subtitle={student.displayLabel}
       page={page}
       emptyState={
         report ? (

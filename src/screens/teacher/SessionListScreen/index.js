@@ -42,7 +42,7 @@ export default function SessionListScreen({ navigation, route }) {
   return (
     <AdultScreen
       title={t('teacher.student.sessions')}
-      subtitle={student?.displayLabel}
+      subtitle={student.displayLabel}
       accessory={<Avatar student={student} size={44} />}
     >
       <Card isList>

@@ -81,13 +81,10 @@ function ActiveSession({ navigation, student, session }) {
 
 function PastSession({ student, sessionId }) {
   const { t } = useTranslation();
-  const history = useHistory({ type: 'sessions', studentId: student?.id });
+  const history = useHistory({ type: 'sessions', studentId: student.id });
   const session = history.records.find(({ id }) => id === sessionId);
   return (
-    <AdultScreen
-      title={t('session.pastTitle')}
-      subtitle={student?.displayLabel}
-    >
+    <AdultScreen title={t('session.pastTitle')} subtitle={student.displayLabel}>
       {session && (
         <>
           <Card isList>

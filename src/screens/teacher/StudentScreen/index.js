@@ -3,7 +3,6 @@ import { useSelector } from 'react-redux';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import Button from '../../../components/adult/Button';
 import Card from '../../../components/adult/Card';
-import EmptyState from '../../../components/adult/EmptyState';
 import ListRow from '../../../components/adult/ListRow';
 import SessionEndNotice from '../../../components/adult/SessionEndNotice';
 import StudentSummaryRow from '../../../components/adult/StudentSummaryRow';
@@ -28,16 +27,6 @@ export default function StudentScreen({ navigation, route }) {
   const isInSession = useSelector(selectActiveSession)?.studentId === studentId;
   const { openToday, openSession } = useStudentActions();
 
-  if (!student) {
-    return (
-      <AdultScreen title={t('teacher.student.title')}>
-        <EmptyState
-          title={t('teacher.student.missingTitle')}
-          message={t('teacher.student.missingMessage')}
-        />
-      </AdultScreen>
-    );
-  }
   return (
     <AdultScreen title={t('teacher.student.title')}>
       <Card>

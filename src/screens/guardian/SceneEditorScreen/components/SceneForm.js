@@ -19,12 +19,14 @@ import {
   replacePhoto,
 } from '../../../../domain/scenes';
 import { useMediaCleanup } from '../../../../hooks/useMediaImport';
+import { useStudent } from '../../../../hooks/useStudent';
 import { selectMediaStatus } from '../../../../state/media';
 import { deleteScene, saveScene, selectScenes } from '../../../../state/scenes';
 import HotspotEditor from './HotspotEditor';
 
 export default function SceneForm({ studentId, sceneId }) {
   const { t } = useTranslation();
+  const student = useStudent(studentId);
   const { submitForm, isSubmitting } = useFormSubmit();
   const stored = useSelector(state =>
     selectScenes(state, studentId).find(({ id }) => id === sceneId),
@@ -80,6 +82,7 @@ export default function SceneForm({ studentId, sceneId }) {
   return (
     <AdultScreen
       title={t(original.id ? 'scenes.editor.title' : 'scenes.add')}
+      subtitle={student.displayLabel}
       accessory={deleteButton}
       footer={footer}
     >

@@ -8,6 +8,7 @@ import ListRow from '../../../../components/adult/ListRow';
 import SectionHeading from '../../../../components/adult/SectionHeading';
 import { ACTIVITIES } from '../../../../content/activities';
 import { AREAS } from '../../../../content/areas';
+import { formatStudentLabels } from '../../../../domain/students';
 import { useCustomActivities } from '../../../../hooks/useCustomActivities';
 import { useTheme } from '../../../../hooks/useTheme';
 import { ROUTES } from '../../../../navigation/routeNames';
@@ -27,11 +28,11 @@ export default function ActivityPicker({ studentIds, value, onChange }) {
   const findItem = ({ id }) => value.find(item => item.activityId === id);
 
   function describeRecipients(ownerIds) {
-    const labels = students
-      .filter(({ id }) => studentIds.includes(id) && ownerIds.includes(id))
-      .map(student => student.displayLabel);
-    return labels.length > 0
-      ? t('assign.onlyFor', { students: labels.join(', ') })
+    const recipientIds = ownerIds.filter(id => studentIds.includes(id));
+    return recipientIds.length > 0
+      ? t('assign.onlyFor', {
+          students: formatStudentLabels(students, recipientIds),
+        })
       : t('assign.noRecipient');
   }
 

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Card from '../../../../components/adult/Card';
+import Notice from '../../../../components/adult/Notice';
 import OptionGroup from '../../../../components/adult/OptionGroup';
 import StudentCheckboxes from '../../../../components/adult/StudentCheckboxes';
 import TextField from '../../../../components/adult/TextField';
@@ -14,17 +16,20 @@ import {
   MAX_WORD_COUNT,
   MIN_WORD_COUNT,
 } from '../../../../domain/customActivities';
+import { formatStudentLabels } from '../../../../domain/students';
+import { selectStudents } from '../../../../state/account';
 
 const KIND_ICONS = { listen: 'ear', match: 'images' };
 
-/** `ownerIds` already have a copy. A tombstone is permanent, so they cannot be deselected. */
+/** `removedStudentIds` lose their copy and its assignments when the draft is saved. */
 export default function ActivityFields({
   draft,
-  ownerIds,
+  removedStudentIds,
   invalidFields,
   onChange,
 }) {
   const { t } = useTranslation();
+  const students = useSelector(selectStudents);
   const getError = field =>
     invalidFields.includes(field)
       ? t(`customActivity.errors.${field}`, {
@@ -72,14 +77,16 @@ export default function ActivityFields({
       <Card>
         <Text variant="bodyStrong">{t('customActivity.students')}</Text>
         <StudentCheckboxes
-          lockedIds={ownerIds}
           value={draft.studentIds}
           onChange={studentIds => onChange({ studentIds })}
         />
-        {ownerIds.length > 0 && (
-          <Text variant="caption" color="textSecondary">
-            {t('customActivity.studentsHint')}
-          </Text>
+        {removedStudentIds.length > 0 && (
+          <Notice
+            tone="warning"
+            message={t('customActivity.removalWarning', {
+              students: formatStudentLabels(students, removedStudentIds),
+            })}
+          />
         )}
         {studentsError && (
           <Text role="alert" variant="caption" color="error">
