@@ -68,6 +68,22 @@ test('leaves the other tiles in position when one is hidden', async ({
   expect(await device.getButton('아니요').boundingBox()).toEqual(expectedBox);
 });
 
+test('leaves the tiles in position while a timer runs', async ({
+  device,
+  center,
+}) => {
+  await device.signIn(center.student);
+  await device.selectTarget('말하기');
+  const expectedBox = await device.getButton('다른 거').boundingBox();
+
+  for (const label of ['일과', '타이머', '놀기 10분', '말하기']) {
+    await device.selectTarget(label);
+  }
+
+  await expect(device.page.getByRole('timer')).toBeVisible();
+  expect(await device.getButton('다른 거').boundingBox()).toEqual(expectedBox);
+});
+
 test('reaches the urgent row first with one switch', async ({
   device,
   center,

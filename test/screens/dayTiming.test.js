@@ -1,17 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { SOUNDS } from '../../src/assets/sounds';
 import { createFakeSpeech } from '../fakes/speech';
+import { startFakeClock } from '../support/fakeClock';
 import { selectTarget } from '../support/renderApp';
 import { renderDayTab } from '../support/renderDay';
 
-// React finishes a test's last work in microtasks, which must outlive the fake clock.
-const startFakeClock = () =>
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
 const advanceTime = ms => act(async () => jest.advanceTimersByTime(ms));
-
-afterEach(() => jest.useRealTimers());
 
 describe('Timer', () => {
   it('starts with any number of minutes', async () => {
@@ -32,6 +26,16 @@ describe('Timer', () => {
     await advanceTime(5000);
     await selectTarget('1분 더');
     expect(screen.getByText('1:58')).toBeOnTheScreen();
+  });
+
+  it('shows "next" on the navigation bar when it ends', async () => {
+    await renderDayTab('타이머');
+    startFakeClock();
+    await selectTarget('기다리기 1분');
+    await selectTarget('말하기');
+    jest.setSystemTime(Date.now() + 60_000);
+    await advanceTime(1000);
+    expect(screen.getByRole('status')).toHaveTextContent('다음');
   });
 
   it('chimes without interrupting speech', async () => {

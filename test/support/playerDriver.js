@@ -4,13 +4,12 @@ import { generateItems, getActivity } from '../../src/content/activities';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { INPUT_BLOCK_MS } from '../../src/domain/trialTransitions';
 import { createFakeServer } from '../fakes/server';
+import { startFakeClock } from './fakeClock';
 import { createAssignmentChange } from './recordFactories';
 import { renderApp, selectTarget } from './renderApp';
 
 const TIME_STEP_MS = 100;
 const MAX_FEEDBACK_MS = 2000;
-
-afterEach(() => jest.useRealTimers());
 
 /** Advances in steps, since each timer of the player starts in the render after the last one. */
 export async function advanceTime(durationMs) {
@@ -47,9 +46,7 @@ export async function openPlayer({
   const listHistory = type =>
     services.records.listHistory({ type, studentId: student.id });
 
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-  });
+  startFakeClock();
   await selectTarget(new RegExp(activity.title));
   await advanceTime(INPUT_BLOCK_MS + TIME_STEP_MS);
   const [run] = await listHistory('activityRuns');

@@ -5,14 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useChildNavigation } from '../../hooks/useChildNavigation';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useStyles } from '../../hooks/useTheme';
 import { ROUTES } from '../../navigation/routeNames';
 import { selectAccount } from '../../state/account';
-import { CHILD_TARGET_SIZE, RADII } from '../../theme';
+import { CHILD_TARGET_SIZE } from '../../theme';
 import Icon from '../Icon';
-import Picture from '../Picture';
 import Selectable from '../selection/Selectable';
-import Text from '../Text';
+import BarButtonFace from './BarButtonFace';
+import TimerButtonFace from './TimerButtonFace';
 
 const SECTIONS = [
   { id: 'today', routeName: ROUTES.today, pictureId: 'house' },
@@ -21,80 +22,69 @@ const SECTIONS = [
   { id: 'day', routeName: ROUTES.schedule, pictureId: 'calendar' },
 ];
 
-function BarButton({
-  label,
-  pictureId,
-  isCurrent,
-  badgeLabel,
-  ...selectableProps
-}) {
-  const styles = useStyles(createStyles);
-  return (
-    <Selectable
-      label={badgeLabel ?? label}
-      aria-selected={isCurrent}
-      style={styles.button}
-      {...selectableProps}
-    >
-      <View style={[styles.pill, isCurrent && styles.currentPill]}>
-        <Picture pictureId={pictureId} imageStyle="realistic" size={34} />
-        {badgeLabel && (
-          <Icon name="alert-circle" color="error" style={styles.badge} />
-        )}
-      </View>
-      <Text
-        variant="label"
-        size={13}
-        maxScale={1.5}
-        color={isCurrent ? 'accentText' : 'text'}
-      >
-        {label}
-      </Text>
-    </Selectable>
-  );
-}
-
-function ChildNavigationBar({ section }) {
+/** With `hasTimerIndicator`, the day section's button also shows the timer. */
+function ChildNavigationBar({ section, hasTimerIndicator }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortWindow();
   const navigation = useNavigation();
   const { openSection } = useChildNavigation();
   const needsSignIn = useSelector(state => selectAccount(state).needsSignIn);
   const adultLabel = t('common.sections.adult');
+  const paddingTop = isShort ? 0 : 6;
+  const paddingBottom = Math.max(insets.bottom, paddingTop);
+  const buttonStyle = [styles.button, isShort && styles.inlineButton];
+
+  function renderSection({ id, routeName, pictureId }) {
+    const label = t(`common.sections.${id}`);
+    const isCurrent = id === section;
+    const Face =
+      id === 'day' && hasTimerIndicator ? TimerButtonFace : BarButtonFace;
+    return (
+      <Selectable
+        key={id}
+        label={label}
+        aria-selected={isCurrent}
+        scanGroup="navigation"
+        onSelect={() => openSection(routeName, label)}
+        style={buttonStyle}
+      >
+        <Face pictureId={pictureId} caption={label} isCurrent={isCurrent} />
+      </Selectable>
+    );
+  }
+
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}>
-      {SECTIONS.map(({ id, routeName, pictureId }) => (
-        <BarButton
-          key={id}
-          label={t(`common.sections.${id}`)}
-          pictureId={pictureId}
-          isCurrent={id === section}
-          scanGroup="navigation"
-          onSelect={() => openSection(routeName, t(`common.sections.${id}`))}
-        />
-      ))}
-      <BarButton
-        label={adultLabel}
-        pictureId="lock"
-        badgeLabel={
-          needsSignIn ? t('common.needsSignIn', { label: adultLabel }) : null
+    <View style={[styles.bar, { paddingTop, paddingBottom }]}>
+      {SECTIONS.map(renderSection)}
+      <Selectable
+        label={
+          needsSignIn
+            ? t('common.needsSignIn', { label: adultLabel })
+            : adultLabel
         }
         isPlainTouch
         onSelect={() => navigation.navigate(ROUTES.adultGate)}
-      />
+        style={buttonStyle}
+      >
+        <BarButtonFace pictureId="lock" caption={adultLabel}>
+          {needsSignIn && (
+            <Icon name="alert-circle" color="error" style={styles.badge} />
+          )}
+        </BarButtonFace>
+      </Selectable>
     </View>
   );
 }
 
 export default memo(ChildNavigationBar);
 
-const createStyles = ({ colors, outline, isHighContrast }) =>
+const createStyles = ({ colors, isHighContrast }) =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
       justifyContent: 'center',
-      paddingTop: 6,
       paddingHorizontal: 6,
       backgroundColor: colors.card,
       borderTopWidth: isHighContrast ? 2 : 1,
@@ -107,13 +97,6 @@ const createStyles = ({ colors, outline, isHighContrast }) =>
       alignItems: 'center',
       gap: 2,
     },
-    pill: {
-      width: 62,
-      height: 44,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: RADII.pill,
-    },
-    currentPill: { backgroundColor: colors.accentSoft, ...outline },
+    inlineButton: { flexDirection: 'row', justifyContent: 'center' },
     badge: { position: 'absolute', top: -2, right: 2 },
   });

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ScreenFrame from '../ScreenFrame';
 import SelectionScope from '../selection/SelectionScope';
 import ChildNavigationBar from './ChildNavigationBar';
-import TimerIndicator from './TimerIndicator';
 import SpeechCaption from './SpeechCaption';
+import TimerStrip from './TimerStrip';
 
 /**
  * The frame of every child screen. `section` (today, areas, talk or day) shows
@@ -25,7 +25,13 @@ export default function ChildScreen({
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const bottomBar =
-    footer || (section && <ChildNavigationBar section={section} />);
+    footer ||
+    (section && (
+      <ChildNavigationBar
+        section={section}
+        hasTimerIndicator={hasTimerIndicator}
+      />
+    ));
   return (
     <SelectionScope isOpen={isFocused}>
       <ScreenFrame
@@ -41,7 +47,7 @@ export default function ChildScreen({
             />
           )}
         </View>
-        {hasTimerIndicator && <TimerIndicator />}
+        {hasTimerIndicator && !section && <TimerStrip />}
         {bottomBar || <View style={{ height: insets.bottom }} />}
       </ScreenFrame>
     </SelectionScope>

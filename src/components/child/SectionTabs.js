@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useChildNavigation } from '../../hooks/useChildNavigation';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useStyles, useTheme } from '../../hooks/useTheme';
 import { getTabName, ROUTES } from '../../navigation/routeNames';
 import { CHILD_TARGET_SIZE, RADII } from '../../theme';
@@ -35,9 +36,10 @@ function SectionTabs({ section }) {
   const styles = useStyles(createStyles);
   const route = useRoute();
   const { openSection } = useChildNavigation();
+  const isShort = useIsShortWindow();
   const isStacked = useWindowDimensions().width < INLINE_WIDTH * textScale;
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, isShort && styles.shortTrack]}>
       {TABS_BY_SECTION[section].map(({ id, pictureId }) => {
         const label = t(`common.tabs.${id}`);
         const isCurrent = [ROUTES[id], getTabName(ROUTES[id])].includes(
@@ -84,6 +86,7 @@ const createStyles = ({ colors, surface, outline }) =>
       backgroundColor: colors.control,
       ...outline,
     },
+    shortTrack: { marginVertical: 2, padding: 0 },
     tab: {
       flex: 1,
       minHeight: CHILD_TARGET_SIZE,

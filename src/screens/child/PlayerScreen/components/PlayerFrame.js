@@ -10,6 +10,7 @@ import RoundButton from '../../../../components/child/RoundButton';
 import Stamp from '../../../../components/Stamp';
 import { getArea } from '../../../../content/areas';
 import { RUN_ITEM_COUNT } from '../../../../domain/runs';
+import { useIsShortWindow } from '../../../../hooks/useIsShortWindow';
 import { useVoiceStatus } from '../../../../hooks/useSpeechState';
 import { useTheme } from '../../../../hooks/useTheme';
 import { selectActiveStudent } from '../../../../state/account';
@@ -17,8 +18,6 @@ import { CHILD_TARGET_SIZE, PAGE_MARGIN } from '../../../../theme';
 import NoVoiceNote from './NoVoiceNote';
 import PlayerControls from './PlayerControls';
 
-/** Below this height a landscape window has its controls in the top bar. */
-const MIN_TALL_HEIGHT = 500;
 const TOP_BAR_GAP = 10;
 const COMPACT_POD_WIDTH = 200;
 const AVATAR_SIZE = 52;
@@ -39,8 +38,8 @@ export default function PlayerFrame({
   const dimensions = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const width = dimensions.width - insets.left - insets.right - 2 * PAGE_MARGIN;
-  const isCompact =
-    dimensions.height < MIN_TALL_HEIGHT && dimensions.width > dimensions.height;
+  // A short window has its controls in the top bar.
+  const isCompact = useIsShortWindow();
   const controlsWidth = isCompact
     ? width - CHILD_TARGET_SIZE - COMPACT_POD_WIDTH - 2 * TOP_BAR_GAP
     : width;

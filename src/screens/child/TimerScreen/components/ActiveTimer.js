@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import PopIn from '../../../../components/child/PopIn';
+import TimerDisc from '../../../../components/child/TimerDisc';
 import Picture from '../../../../components/Picture';
 import Text from '../../../../components/Text';
 import { formatRemainingTime } from '../../../../domain/timer';
@@ -13,7 +14,6 @@ import { useStyles } from '../../../../hooks/useTheme';
 import { RADII } from '../../../../theme';
 import NextStepCard from './NextStepCard';
 import TimerControls, { CONTROLS_HEIGHT } from './TimerControls';
-import TimerDisc from './TimerDisc';
 
 const GAP = 12;
 const TIME_HEIGHT = 50;

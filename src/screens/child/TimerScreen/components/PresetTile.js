@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import TimerDisc from '../../../../components/child/TimerDisc';
 import Picture from '../../../../components/Picture';
 import Selectable from '../../../../components/selection/Selectable';
 import Text from '../../../../components/Text';
 import { TIMER_PRESETS } from '../../../../content/routines/timerPresets';
 import { useStyles, useTheme } from '../../../../hooks/useTheme';
 import { RADII } from '../../../../theme';
-import TimerDisc from './TimerDisc';
 
 const LONGEST_MINUTES = Math.max(
   ...TIMER_PRESETS.map(({ minutes }) => minutes),

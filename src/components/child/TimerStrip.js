@@ -1,13 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { expireNotice, formatRemainingTime } from '../../domain/timer';
+import { formatRemainingTime } from '../../domain/timer';
 import { useDaySchedule, useFollowingStep } from '../../hooks/useDaySchedule';
+import { useIndicatedTimer } from '../../hooks/useIndicatedTimer';
 import { useRemainingTime } from '../../hooks/useRemainingTime';
 import { useStyles } from '../../hooks/useTheme';
-import { selectTimer, updateTimer } from '../../state/timer';
 import { RADII } from '../../theme';
 import Icon from '../Icon';
 import Picture from '../Picture';
@@ -64,19 +62,10 @@ function EndNotice({ stepId }) {
   );
 }
 
-/**
- * The timer as a strip of its own, so it covers no control and takes no input. The end notice
- * expires only when a screen gains focus, so targets never move while a screen is in use.
- */
-function TimerIndicator() {
-  const dispatch = useDispatch();
+/** The timer on a screen with no navigation bar: a strip that covers no control and takes no input. */
+function TimerStrip() {
   const styles = useStyles(createStyles);
-  const timer = useSelector(selectTimer);
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(updateTimer(expireNotice));
-    }, [dispatch]),
-  );
+  const timer = useIndicatedTimer();
   if (!timer) {
     return null;
   }
@@ -91,7 +80,7 @@ function TimerIndicator() {
   );
 }
 
-export default memo(TimerIndicator);
+export default memo(TimerStrip);
 
 const createStyles = ({ colors, surface, outline }) =>
   StyleSheet.create({
