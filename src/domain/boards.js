@@ -63,6 +63,16 @@ export function createCustomWordTile(record, fallbackPictureId) {
   };
 }
 
+/** Moves the lower half of a board's rows to the right of the upper half, which doubles `columnCount`. */
+export function splitBoard(tiles, columnCount) {
+  const halfCount = tiles.length / 2;
+  const getRow = start => tiles.slice(start, start + columnCount);
+  return Array.from({ length: halfCount / columnCount }, (_, rowIndex) => [
+    ...getRow(rowIndex * columnCount),
+    ...getRow(rowIndex * columnCount + halfCount),
+  ]).flat();
+}
+
 /** Splits subcategories into pages of `pageSize` tile ids. Each subcategory starts a page. */
 export function paginateSubcategories(subcategories, pageSize) {
   return subcategories.flatMap(subcategory =>

@@ -16,21 +16,29 @@ export function showSection(navigation, routeName) {
 /** Navigation for a child who cannot read: each destination speaks its name. */
 export function useChildNavigation() {
   const navigation = useNavigation();
-  const { speech } = useServices();
+  const { speech, sound } = useServices();
 
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    /** Also ends the speech or voice clip of the screen that is left. */
+    function announceName(spokenName) {
+      speech.speak(spokenName);
+      sound.stop();
+    }
+    return {
       /** Opens a screen above the current one. */
       openScreen(routeName, spokenName, params) {
-        speech.speak(spokenName);
+        announceName(spokenName);
         navigation.navigate(routeName, params);
       },
       /** Closes every screen above the sections, and shows the tab of `routeName`. */
       openSection(routeName, spokenName) {
-        speech.speak(spokenName);
+        announceName(spokenName);
         showSection(navigation, routeName);
       },
-    }),
-    [navigation, speech],
-  );
+      closeScreen(spokenName) {
+        announceName(spokenName);
+        navigation.goBack();
+      },
+    };
+  }, [navigation, speech, sound]);
 }

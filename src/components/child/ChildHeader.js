@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useChildNavigation } from '../../hooks/useChildNavigation';
 import { CHILD_TARGET_SIZE, PAGE_MARGIN } from '../../theme';
 import Text from '../Text';
 import RoundButton from './RoundButton';
 
-const SIDE_WIDTH = CHILD_TARGET_SIZE + 12;
+const GAP = 12;
 
 /** A title between an optional back button and `accessory`. `isTyped` marks an adult's own text. */
 export default function ChildHeader({
@@ -13,9 +13,10 @@ export default function ChildHeader({
   isTyped,
   hasBackButton,
   accessory,
+  accessoryWidth = CHILD_TARGET_SIZE,
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useChildNavigation();
   const { width } = useWindowDimensions();
   return (
     <View style={styles.header}>
@@ -24,14 +25,16 @@ export default function ChildHeader({
           label={t('common.goBack')}
           icon="arrow-back"
           scanGroup="controls"
-          onSelect={() => navigation.goBack()}
+          onSelect={() => closeScreen(t('common.goBack'))}
         />
       )}
       <Text
         role="heading"
         variant={isTyped ? 'title' : 'childTitle'}
         numberOfLines={1}
-        fitWidth={width - 2 * (PAGE_MARGIN + SIDE_WIDTH)}
+        fitWidth={
+          width - 2 * (PAGE_MARGIN + GAP) - CHILD_TARGET_SIZE - accessoryWidth
+        }
         style={styles.title}
       >
         {title}
@@ -45,7 +48,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: GAP,
     minHeight: CHILD_TARGET_SIZE + 12,
     paddingHorizontal: PAGE_MARGIN,
     paddingVertical: 6,

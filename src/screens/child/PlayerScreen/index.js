@@ -30,7 +30,7 @@ export default function PlayerScreen({ navigation, route }) {
 
   if (hasFailed) {
     return (
-      <ChildScreen>
+      <ChildScreen section="today">
         <ChildMessage pictureId="puzzle" message={t('player.loadFailed')}>
           <PillButton
             label={t('player.seeToday')}

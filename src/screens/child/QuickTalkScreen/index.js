@@ -7,18 +7,23 @@ import ChildScreen from '../../../components/child/ChildScreen';
 import SectionTabs from '../../../components/child/SectionTabs';
 import Picture from '../../../components/Picture';
 import { QUICK_TALK_COLUMN_COUNT } from '../../../content/quickTalk';
+import { splitBoard } from '../../../domain/boards';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useQuickTiles } from '../../../hooks/useQuickTiles';
 import { useSpeakTile } from '../../../hooks/useSpeakTile';
 
-/** With `isFromPlayer` the board covers another screen, to which its back button returns. */
+/** With `route.params.hasBackButton` the board covers another screen, and has no tabs or bar. */
 export default function QuickTalkScreen({ route }) {
   const { t } = useTranslation();
   const tiles = useQuickTiles();
   const speakTile = useSpeakTile();
   const [size, layoutProps] = useLayoutSize();
   const [currentId, setCurrentId] = useState(null);
-  const isCovering = route.params?.isFromPlayer ?? false;
+  const hasBackButton = route.params?.hasBackButton ?? false;
+  // Six rows of child targets do not fit a short window.
+  const isSplit = useIsShortWindow();
+  const columnCount = QUICK_TALK_COLUMN_COUNT * (isSplit ? 2 : 1);
 
   const selectTile = useCallback(
     tile => {
@@ -29,8 +34,8 @@ export default function QuickTalkScreen({ route }) {
   );
 
   return (
-    <ChildScreen section={isCovering ? undefined : 'talk'} isBoard>
-      {isCovering ? (
+    <ChildScreen section={hasBackButton ? undefined : 'talk'} isBoard>
+      {hasBackButton ? (
         <ChildHeader
           title={t('talk.quickTalkTitle')}
           hasBackButton
@@ -42,9 +47,9 @@ export default function QuickTalkScreen({ route }) {
       <View style={styles.board} {...layoutProps}>
         {size && (
           <BoardGrid
-            tiles={tiles}
-            columnCount={QUICK_TALK_COLUMN_COUNT}
-            rowCount={tiles.length / QUICK_TALK_COLUMN_COUNT}
+            tiles={isSplit ? splitBoard(tiles, QUICK_TALK_COLUMN_COUNT) : tiles}
+            columnCount={columnCount}
+            rowCount={tiles.length / columnCount}
             currentIds={[currentId]}
             onSelect={selectTile}
             {...size}

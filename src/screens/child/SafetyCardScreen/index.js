@@ -16,18 +16,22 @@ import BodyPointer from './components/BodyPointer';
 const BORDER_WIDTH = 5;
 const PADDING = 8;
 
-function splitStage(stage, pictureShare) {
+/** The picture's fraction of the card when the text is beside it, and when it is below it. */
+const PICTURE_SHARES = { row: 0.56, column: 0.55 };
+const BODY_PICTURE_SHARES = { row: 0.68, column: 0.78 };
+
+function splitStage(stage, { row, column }) {
   const width = stage.width - 2 * (BORDER_WIDTH + PADDING);
   const height = stage.height - 2 * (BORDER_WIDTH + PADDING);
   const isRow = width > height * 1.3;
   return {
     isRow,
     pictureBox: isRow
-      ? { width: width * 0.56, height }
-      : { width, height: height * pictureShare },
+      ? { width: width * row, height }
+      : { width, height: height * column },
     textBox: isRow
-      ? { width: width * 0.42, height }
-      : { width, height: height * (1 - pictureShare) },
+      ? { width: width * (1 - row) - PADDING, height }
+      : { width, height: height * (1 - column) },
   };
 }
 
@@ -51,7 +55,7 @@ export default function SafetyCardScreen({ route }) {
   function renderCard(stage) {
     const { isRow, pictureBox, textBox } = splitStage(
       stage,
-      hasBodyPicture ? 0.78 : 0.55,
+      hasBodyPicture ? BODY_PICTURE_SHARES : PICTURE_SHARES,
     );
     return (
       <View style={[styles.card, isRow && styles.row]}>

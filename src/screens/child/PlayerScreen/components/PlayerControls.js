@@ -23,19 +23,19 @@ export default function PlayerControls({ width, onHelp }) {
   const { openScreen } = useChildNavigation();
   const buttonWidth = Math.min((width - 2 * GAP) / 3, MAX_BUTTON_WIDTH);
   const isStacked = LABEL_WIDTH * textScale + INLINE_MARGIN > buttonWidth;
-  const openAbovePlayer = (routeName, id) => () =>
-    openScreen(routeName, t(`player.${id}`), { isFromPlayer: true });
   const controls = [
     { id: 'help', pictureId: 'raising_hand', onSelect: onHelp },
     {
       id: 'break',
       pictureId: 'couch',
-      onSelect: openAbovePlayer(ROUTES.breaks, 'break'),
+      onSelect: () =>
+        openScreen(ROUTES.breaks, t('player.break'), { isFromPlayer: true }),
     },
     {
       id: 'talk',
       pictureId: 'talk',
-      onSelect: openAbovePlayer(ROUTES.quickTalk, 'talk'),
+      onSelect: () =>
+        openScreen(ROUTES.quickTalk, t('player.talk'), { hasBackButton: true }),
     },
   ];
   return (

@@ -3,34 +3,64 @@ import { StyleSheet, View } from 'react-native';
 import BoardGrid from '../../../../components/child/BoardGrid';
 import Picture from '../../../../components/Picture';
 import { BODY_PARTS, BODY_PICTURE_ID } from '../../../../content/routines';
+import { createPictureRef } from '../../../../domain/mediaRefs';
+import { useIsShortWindow } from '../../../../hooks/useIsShortWindow';
 import { useStyles } from '../../../../hooks/useTheme';
 import { RADII } from '../../../../theme';
 
-const COLUMN_COUNT = 4;
+const BODY_COLUMN_COUNT = 2;
 
-/** Body part ids in reading order. The empty cells leave room for the body picture. */
-const ROWS = [
-  ['head', null, null, 'eye'],
-  ['ear', null, null, 'tooth'],
-  ['neck', null, null, 'chest'],
-  ['belly', null, null, 'arm'],
-  ['hand', 'leg', 'foot', null],
-];
+/** `rows` has the body part ids. The two middle cells of its first `bodyRowCount` rows hold the body. */
+function createLayout(rows, bodyRowCount) {
+  const tiles = rows.flat().map(id => {
+    const part = BODY_PARTS.find(bodyPart => bodyPart.id === id);
+    return (
+      part && {
+        ...part,
+        imageRef: createPictureRef(part.pictureId),
+        tint: 'red',
+      }
+    );
+  });
+  return {
+    tiles,
+    rowCount: rows.length,
+    columnCount: rows[0].length,
+    bodyRowCount,
+  };
+}
 
-const TILES = ROWS.flat().map(id => {
-  const part = BODY_PARTS.find(bodyPart => bodyPart.id === id);
-  return (
-    part && { ...part, imageRef: `picture:${part.pictureId}`, tint: 'red' }
-  );
-});
+const TALL_LAYOUT = createLayout(
+  [
+    ['head', null, null, 'eye'],
+    ['ear', null, null, 'tooth'],
+    ['neck', null, null, 'chest'],
+    ['belly', null, null, 'arm'],
+    ['hand', 'leg', 'foot', null],
+  ],
+  4,
+);
+
+const SHORT_LAYOUT = createLayout(
+  [
+    ['head', 'eye', null, null, 'ear', 'tooth'],
+    ['neck', 'chest', null, null, 'belly', 'arm'],
+    ['hand', 'leg', null, null, 'foot', null],
+  ],
+  3,
+);
 
 /** A body to point at, with a tile for each part, since parts of the face are too small to select. */
 export default function BodyPointer({ currentPart, onSelect, width, height }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const bodyHeight = (height * (ROWS.length - 1)) / ROWS.length;
-  // The figure takes the middle 70 % of its square picture.
-  const size = Math.min(bodyHeight - 8, width / 2 / 0.7);
+  const { bodyRowCount, ...grid } = useIsShortWindow()
+    ? SHORT_LAYOUT
+    : TALL_LAYOUT;
+  const bodyWidth = (width * BODY_COLUMN_COUNT) / grid.columnCount;
+  const bodyHeight = (height * bodyRowCount) / grid.rowCount;
+  // The figure takes the middle 74 % of its square picture.
+  const size = Math.min(bodyHeight - 8, bodyWidth / 0.74);
   const markerSize = size * 0.17;
   return (
     <View style={{ width, height }}>
@@ -59,9 +89,7 @@ export default function BodyPointer({ currentPart, onSelect, width, height }) {
         )}
       </View>
       <BoardGrid
-        tiles={TILES}
-        columnCount={COLUMN_COUNT}
-        rowCount={ROWS.length}
+        {...grid}
         currentIds={[currentPart?.id]}
         onSelect={onSelect}
         width={width}
