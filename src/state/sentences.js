@@ -3,7 +3,7 @@ import { selectActiveStudentId } from './account';
 import { saveRecords, selectRecords } from './records';
 import { isProfileChange } from './serviceEvents';
 
-export const MAX_SENTENCE_TILE_COUNT = 8;
+const MAX_SENTENCE_TILE_COUNT = 8;
 
 /** `register` is null until the child overrides the setting. */
 const EMPTY_DRAFT = {
@@ -35,10 +35,13 @@ export const updateSentenceDraft = patch => (dispatch, getState) => {
   dispatch(slice.actions.draftChanged({ studentId, draft }));
 };
 
+export const selectIsSentenceFull = state =>
+  selectSentenceDraft(state).tileIds.length >= MAX_SENTENCE_TILE_COUNT;
+
 /** Does nothing when the strip is full. */
 export const appendSentenceTile = tileId => (dispatch, getState) => {
   const { tileIds } = selectSentenceDraft(getState());
-  if (tileIds.length < MAX_SENTENCE_TILE_COUNT) {
+  if (!selectIsSentenceFull(getState())) {
     dispatch(updateSentenceDraft({ tileIds: [...tileIds, tileId] }));
   }
 };

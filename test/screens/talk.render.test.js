@@ -1,12 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServer } from '../fakes/server';
-import { findText, renderApp, selectTarget } from '../support/renderApp';
-
-async function selectInOrder(labels) {
-  for (const label of labels) {
-    await selectTarget(label);
-  }
-}
+import { findText, renderApp, selectTargets } from '../support/renderApp';
 
 /** Opens Talk, selects `labels`, and resolves to the last spoken text. */
 async function getLastSpokenAfter(labels, { settings, tiles = [] } = {}) {
@@ -21,7 +15,7 @@ async function getLastSpokenAfter(labels, { settings, tiles = [] } = {}) {
     }),
   );
   const { device } = await renderApp({ server, account });
-  await selectInOrder(['말하기', ...labels]);
+  await selectTargets(['말하기', ...labels]);
   return device.speech.spokenTexts.at(-1);
 }
 
@@ -93,6 +87,12 @@ describe('sentence builder', () => {
       '문장 말하기',
     ]);
     expect(text).toBe('더 더 더 더 더 더 더 더.');
+  });
+
+  it('speaks a ninth tile, and says that the strip is full', async () => {
+    expect(await getLastSpokenAfter(['문장', ...Array(9).fill('더')])).toBe(
+      '더. 문장 칸이 다 찼어요.',
+    );
   });
 
   it('keeps the strip during a visit to quick talk', async () => {

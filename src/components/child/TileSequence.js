@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles, useTheme } from '../../hooks/useTheme';
-import { MAX_SENTENCE_TILE_COUNT } from '../../state/sentences';
 import { RADII } from '../../theme';
 import Picture from '../Picture';
 
@@ -10,8 +9,7 @@ const GAP = 4;
 export default function TileSequence({ tiles, width, height, hasEmptySlot }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const showsSlot = hasEmptySlot && tiles.length < MAX_SENTENCE_TILE_COUNT;
-  const cellCount = tiles.length + (showsSlot ? 1 : 0);
+  const cellCount = tiles.length + (hasEmptySlot ? 1 : 0);
   const cell = {
     width: Math.min(height, (width - GAP * (cellCount - 1)) / cellCount),
     height,
@@ -30,7 +28,7 @@ export default function TileSequence({ tiles, width, height, hasEmptySlot }) {
           <Picture imageRef={tile.imageRef} size={cell.width - 8} />
         </View>
       ))}
-      {showsSlot && <View style={[styles.cell, cell, styles.slot]} />}
+      {hasEmptySlot && <View style={[styles.cell, cell, styles.slot]} />}
     </View>
   );
 }

@@ -8,9 +8,11 @@ export default {
     clear: '모두 지우기',
     save: '문장 저장하기',
     saved: '저장했어요',
+    fullSpeech: '{{label}}. 문장 칸이 다 찼어요.',
     options: '말끝',
     savedList: '내 문장',
     subcategories: '종류 고르기, {{label}}',
+    pickSubcategory: '종류 고르기',
     toggles: {
       past: '지난 일',
       present: '지금 일',

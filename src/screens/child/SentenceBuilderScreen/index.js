@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import ChildScreen from '../../../components/child/ChildScreen';
@@ -8,6 +9,7 @@ import { useSpeakTile } from '../../../hooks/useSpeakTile';
 import { useWordBoard } from '../../../hooks/useWordBoard';
 import {
   appendSentenceTile,
+  selectIsSentenceFull,
   selectSentenceDraft,
 } from '../../../state/sentences';
 import { selectSettings } from '../../../state/settings';
@@ -20,6 +22,7 @@ import WordPanel from './components/WordPanel';
 const MIN_STACKED_HEIGHT = 560;
 
 export default function SentenceBuilderScreen() {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const speakTile = useSpeakTile();
   const isSideBySide = useWindowDimensions().height < MIN_STACKED_HEIGHT;
@@ -27,15 +30,20 @@ export default function SentenceBuilderScreen() {
     state =>
       selectSentenceDraft(state).register ?? selectSettings(state).register,
   );
+  const isFull = useSelector(selectIsSentenceFull);
   const board = useWordBoard({ register });
   const [panelId, setPanelId] = useState(CATEGORIES[0].id);
 
   const addTile = useCallback(
     tile => {
-      speakTile(tile);
+      speakTile(
+        isFull
+          ? { label: t('talk.sentence.fullSpeech', { label: tile.label }) }
+          : tile,
+      );
       dispatch(appendSentenceTile(tile.id));
     },
-    [speakTile, dispatch],
+    [speakTile, dispatch, isFull, t],
   );
 
   const strip = <SentenceStrip board={board} register={register} />;

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Picture from '../../../../components/Picture';
@@ -17,12 +17,13 @@ export const OPTIONS_PANEL_ID = 'options';
 const SINGLE_ROW_WIDTH = 640;
 const LABEL_WIDTH = 58;
 
-function CategoryButton({
+const CategoryButton = memo(function CategoryButton({
+  id,
   label,
   pictureId,
   tint,
   isCurrent,
-  ...selectableProps
+  onSelect,
 }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
@@ -39,7 +40,7 @@ function CategoryButton({
         { flexBasis, backgroundColor },
         isCurrent && styles.current,
       ]}
-      {...selectableProps}
+      onSelect={() => onSelect(id, label)}
     >
       <Picture pictureId={pictureId} size={32} />
       <Text
@@ -53,7 +54,7 @@ function CategoryButton({
       </Text>
     </Selectable>
   );
-}
+});
 
 /** The word categories, the grammar toggles and the saved sentences. */
 function CategoryBar({ panelId, onChange }) {
@@ -61,12 +62,19 @@ function CategoryBar({ panelId, onChange }) {
   const { speech } = useServices();
   const { openScreen } = useChildNavigation();
   const styles = useStyles(createStyles);
+  const openPanel = useCallback(
+    (id, label) => {
+      speech.speak(label);
+      onChange(id);
+    },
+    [speech, onChange],
+  );
   const panels = [
     ...CATEGORIES,
     {
       id: OPTIONS_PANEL_ID,
       label: t('talk.sentence.options'),
-      pictureId: 'talk',
+      pictureId: 'clock',
     },
   ];
   return (
@@ -74,14 +82,12 @@ function CategoryBar({ panelId, onChange }) {
       {panels.map(({ id, label, pictureId }) => (
         <CategoryButton
           key={id}
+          id={id}
           label={label}
           pictureId={pictureId}
           tint={getCategoryTint(id)}
           isCurrent={id === panelId}
-          onSelect={() => {
-            speech.speak(label);
-            onChange(id);
-          }}
+          onSelect={openPanel}
         />
       ))}
       <CategoryButton

@@ -14,6 +14,7 @@ import { selectActiveStudentId } from '../../../../state/account';
 import {
   clearSentenceDraft,
   saveSentence,
+  selectIsSentenceFull,
   selectIsSentenceSaved,
   selectSentenceDraft,
   updateSentenceDraft,
@@ -45,17 +46,18 @@ function SentenceStrip({ board, register }) {
   const text = getDraftText(tiles, draft, register);
   const canSave = useSelector(state => selectActiveStudentId(state) !== null);
   const isSaved = useSelector(state => selectIsSentenceSaved(state, text));
+  const isFull = useSelector(selectIsSentenceFull);
   const controlProps = { scanGroup: 'controls', disabled: tiles.length === 0 };
   const tileHeight = isTall ? 64 : 44;
   const textHeight = isTall ? 38 : 28;
 
-  function saveDraft() {
-    speech.speak(t('talk.sentence.saved'));
-    dispatch(saveSentence({ tileIds, text }));
+  function announceEdit(spokenKey, action) {
+    speech.speak(t(`talk.sentence.${spokenKey}`));
+    dispatch(action);
   }
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isFull && styles.fullCard]}>
       <View style={{ height: tileHeight + textHeight }} {...layoutProps}>
         {size && (
           <>
@@ -63,7 +65,7 @@ function SentenceStrip({ board, register }) {
               tiles={tiles}
               width={size.width}
               height={tileHeight}
-              hasEmptySlot
+              hasEmptySlot={!isFull}
             />
             <View style={styles.text}>
               <Text
@@ -95,7 +97,10 @@ function SentenceStrip({ board, register }) {
           icon="backspace"
           variant="control"
           onSelect={() =>
-            dispatch(updateSentenceDraft({ tileIds: tileIds.slice(0, -1) }))
+            announceEdit(
+              'undo',
+              updateSentenceDraft({ tileIds: tileIds.slice(0, -1) }),
+            )
           }
           {...controlProps}
         />
@@ -103,7 +108,7 @@ function SentenceStrip({ board, register }) {
           label={t('talk.sentence.clear')}
           icon="trash"
           variant="control"
-          onSelect={() => dispatch(clearSentenceDraft())}
+          onSelect={() => announceEdit('clear', clearSentenceDraft())}
           {...controlProps}
         />
         {canSave && (
@@ -112,7 +117,9 @@ function SentenceStrip({ board, register }) {
             pictureId={isSaved ? undefined : 'star'}
             icon={isSaved ? 'checkmark' : undefined}
             variant="control"
-            onSelect={saveDraft}
+            onSelect={() =>
+              announceEdit('saved', saveSentence({ tileIds, text }))
+            }
             {...controlProps}
           />
         )}
@@ -123,13 +130,19 @@ function SentenceStrip({ board, register }) {
 
 export default memo(SentenceStrip);
 
-const createStyles = ({ surface }) =>
+const createStyles = ({ colors, surface }) =>
   StyleSheet.create({
     card: {
       paddingHorizontal: 10,
       paddingVertical: 8,
       borderRadius: RADII.large,
       ...surface,
+    },
+    // An outline, unlike a border, moves no control.
+    fullCard: {
+      outlineWidth: 3,
+      outlineStyle: 'solid',
+      outlineColor: colors.accent,
     },
     text: { flex: 1, justifyContent: 'center' },
     controls: { flexDirection: 'row', gap: 5 },

@@ -39,6 +39,11 @@ function WordPages({ board, categoryId, size, onSelect }) {
   const turnPage = offset =>
     setPageIndex((pageIndex + offset + pages.length) % pages.length);
 
+  function openSubcategoryPicker() {
+    speech.speak(t('talk.sentence.pickSubcategory'));
+    setPickingSubcategory(true);
+  }
+
   function openSubcategory({ id, label }) {
     speech.speak(label);
     setPageIndex(pages.findIndex(page => page.subcategory.id === id));
@@ -89,7 +94,7 @@ function WordPages({ board, categoryId, size, onSelect }) {
           variant="card"
           isCompact
           scanGroup="pager"
-          onSelect={() => setPickingSubcategory(true)}
+          onSelect={openSubcategoryPicker}
           style={styles.subcategory}
         />
         <RoundButton
