@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { SOUNDS } from '../assets/sounds';
 import { createPictureRef } from '../domain/mediaRefs';
 import { findFollowingStep } from '../domain/schedule';
 import { selectDaySchedule, setStepDone } from '../state/schedule';
+import { useCompletionSound } from './useCompletionSound';
 import { useServices } from './useServices';
 import { useToday } from './useToday';
 
@@ -31,7 +31,8 @@ export function useFollowingStep(steps, stepId) {
 export function useStepToggle({ date, steps }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { speech, sound } = useServices();
+  const { speech } = useServices();
+  const playCompletionSound = useCompletionSound();
 
   function describeCheck(step) {
     const following = findFollowingStep(steps, step.id);
@@ -48,7 +49,7 @@ export function useStepToggle({ date, steps }) {
       speech.speak(t('day.schedule.uncheckedSpeech', { label: step.label }));
     } else {
       speech.speak(describeCheck(step));
-      sound.play(SOUNDS.task_complete);
+      playCompletionSound();
     }
     dispatch(
       setStepDone({ scheduleItemId: step.id, date, isDone: !step.isDone }),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
   findText,
   openAdultArea,
@@ -16,6 +16,14 @@ describe('Schedule', () => {
     expect(device.speech.spokenTexts.at(-1)).toBe(
       '일어나기 끝! 지금은 아침 먹기.',
     );
+  });
+
+  it('plays no sound for a check under quiet celebration', async () => {
+    const { device } = await renderDayTab('일과표', {
+      settings: { quietCelebration: true },
+    });
+    await selectTarget('일어나기 했어요');
+    expect(device.sound.playedSources).toEqual([]);
   });
 
   it('undoes a check', async () => {
@@ -39,6 +47,15 @@ it('renders a running timer', async () => {
   await renderDayTab('타이머');
   await selectTarget('놀기 10분');
   expect(getButton('잠깐 멈추기')).toBeOnTheScreen();
+});
+
+it('shows a running timer on the navigation bar', async () => {
+  await renderDayTab('타이머');
+  await selectTarget('놀기 10분');
+  await selectTarget('말하기');
+  expect(within(getButton('일과')).getByRole('timer')).toHaveTextContent(
+    /^\d+:\d\d$/,
+  );
 });
 
 describe('Task steps', () => {

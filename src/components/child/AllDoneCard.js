@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useStyles } from '../../hooks/useTheme';
+import { selectSettings } from '../../state/settings';
 import { RADII } from '../../theme';
 import Stamp from '../Stamp';
 import Text from '../Text';
@@ -11,6 +13,7 @@ const MAX_STAMP_SIZE = 260;
 /** The stamp and `message`, for a finished schedule or task. */
 export default function AllDoneCard({ message, width, height }) {
   const styles = useStyles(createStyles);
+  const isQuiet = useSelector(state => selectSettings(state).quietCelebration);
   const isRow = width > height * 1.4;
   const stampSize = Math.min(
     isRow ? height * 0.72 : height * 0.5,
@@ -19,12 +22,12 @@ export default function AllDoneCard({ message, width, height }) {
   );
   return (
     <View style={[styles.card, isRow && styles.row, { width, height }]}>
-      <PopIn>
+      <PopIn isAnimated={!isQuiet}>
         <Stamp size={stampSize} />
       </PopIn>
       <Text
         variant="childDisplay"
-        size={isRow ? 26 : undefined}
+        size={Math.max(26, stampSize * 0.17)}
         color="success"
         align={isRow ? 'left' : 'center'}
         fitWidth={width - (isRow ? stampSize + 3 * GAP : 2 * GAP)}

@@ -11,7 +11,7 @@ import {
 } from '../../../content/routines/breakScenes';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
-import { useStyles } from '../../../hooks/useTheme';
+import { useStyles, useTheme } from '../../../hooks/useTheme';
 import { selectScheduleItem } from '../../../state/schedule';
 import { RADII } from '../../../theme';
 import AmbientBreak from './components/AmbientBreak';
@@ -30,6 +30,7 @@ export default function SensoryBreakScreen({ route }) {
   const { itemId, isFromPlayer } = route.params;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { isHighContrast } = useTheme();
   const item = useSelector(state => selectScheduleItem(state, itemId));
   const isActive = useIsScreenActive();
   useKeepAwake('break', isActive);
@@ -40,8 +41,9 @@ export default function SensoryBreakScreen({ route }) {
     }
     const scene = BREAK_SCENES[item.builtInId] ?? OWN_BREAK_SCENE;
     const Break = getBreakComponent(scene);
+    const skyColors = isHighContrast ? [scene.sky[0], scene.sky[0]] : scene.sky;
     return (
-      <LinearGradient colors={scene.sky} style={styles.stage}>
+      <LinearGradient colors={skyColors} style={styles.stage}>
         <Break item={item} scene={scene} size={size} isActive={isActive} />
       </LinearGradient>
     );

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { SOUNDS } from '../../../assets/sounds';
 import AllDoneCard from '../../../components/child/AllDoneCard';
 import ChildMessage from '../../../components/child/ChildMessage';
 import FocusScreen from '../../../components/child/FocusScreen';
@@ -9,6 +8,7 @@ import PillButton from '../../../components/child/PillButton';
 import StepControls from '../../../components/child/StepControls';
 import { getItemTint } from '../../../content/routines/tints';
 import { getBuiltInItemId, getSpokenText } from '../../../domain/scheduleItems';
+import { useCompletionSound } from '../../../hooks/useCompletionSound';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useScheduleItems } from '../../../hooks/useScheduleItems';
@@ -21,7 +21,8 @@ import StepCard from './components/StepCard';
 export default function TaskStepsScreen({ route }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { speech, sound } = useServices();
+  const { speech } = useServices();
+  const playCompletionSound = useCompletionSound();
   const { taskId, itemId = getBuiltInItemId('task', taskId) } = route.params;
   const task = useSelector(state => selectScheduleItem(state, itemId));
   const steps = useScheduleItems('taskStep', { parentId: itemId });
@@ -44,7 +45,7 @@ export default function TaskStepsScreen({ route }) {
     const nextStep = findCurrentStep(ids);
     speech.speak(nextStep ? getSpokenText(nextStep) : t('day.tasks.allDone'));
     if (!nextStep) {
-      sound.play(SOUNDS.task_complete);
+      playCompletionSound();
     }
     setDoneIds(ids);
   }
