@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createFakePhotoPicker } from '../fakes/photoPicker';
 import { createFakeServer } from '../fakes/server';
+import { startFakeClock } from '../support/fakeClock';
 import {
   answerGate,
   findText,
@@ -44,6 +45,14 @@ it('keeps its cooldown when it is opened again', async () => {
   await pressControl('아이 화면으로');
   await selectTarget('어른');
   expect(await findText(/초 뒤에 다시 해 주세요/)).toBeOnTheScreen();
+});
+
+it('returns to the child screen after a minute with no input', async () => {
+  await renderStudentApp();
+  startFakeClock();
+  await selectTarget('어른');
+  await act(async () => jest.advanceTimersByTime(60_000));
+  expect(queryGate()).toBeNull();
 });
 
 it('locks again on return to a child screen', async () => {

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -15,6 +15,8 @@ import ProblemView from './components/ProblemView';
 import { useGateProblem } from './hooks/useGateProblem';
 
 const MAX_ANSWER_LENGTH = 2;
+/** The gate is never scanned, so a child who opened it by accident may be unable to leave it. */
+const IDLE_TIMEOUT_MS = 60_000;
 
 /** With `isRelock` it covers an adult screen, to which a correct answer returns. */
 export default function AdultGateScreen({ navigation, route }) {
@@ -32,6 +34,15 @@ export default function AdultGateScreen({ navigation, route }) {
     }
   }, [navigation, isRelock]);
   useAndroidBack(returnToChild);
+
+  // A new `answer` or `problem` restarts the timeout. A relock keeps the adult's unsaved work.
+  useEffect(() => {
+    if (isRelock) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(returnToChild, IDLE_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isRelock, returnToChild, answer, problem]);
 
   function submitAnswer() {
     setAnswer('');
