@@ -7,7 +7,7 @@ const translate = (key, values) => i18n.t(`reports.${key}`, values);
 export const CHART_LABELS = {
   trialCount: translate('chart.trialCount'),
   formatDate: date => dayjs(date).format(translate('shortDateFormat')),
-  formatLevel: level => translate('level', { level }),
+  formatLevel: level => i18n.t('common.level', { level }),
 };
 
 export function formatRate(rate) {
@@ -31,7 +31,9 @@ export function formatPointName({ series, period }, index) {
 }
 
 export function formatLevel({ level, isPinned }) {
-  return translate(isPinned ? 'activities.pinnedLevel' : 'level', { level });
+  return i18n.t(isPinned ? 'reports.activities.pinnedLevel' : 'common.level', {
+    level,
+  });
 }
 
 /** The chart's text alternative: every point with trials, in order. */

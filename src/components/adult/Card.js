@@ -1,8 +1,11 @@
-import { Children, Fragment } from 'react';
+import { Children, Fragment, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../hooks/useTheme';
 import { RADII } from '../../theme';
-import Text from '../Text';
+import SectionLabel from './SectionLabel';
+
+/** A phone's screen holds fewer rows, so the others mount after the first frame. */
+const INITIAL_ROW_COUNT = 12;
 
 /** A white card under an optional section `title`. `isList` puts dividers between its rows. */
 export default function Card({
@@ -13,15 +16,18 @@ export default function Card({
   children,
 }) {
   const styles = useStyles(createStyles);
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const card = (
     <View style={[styles.card, isList ? styles.list : styles.padded, style]}>
       {isList
-        ? Children.toArray(children).map((row, index) => (
-            <Fragment key={row.key}>
-              {index > 0 && <View style={styles.divider} />}
-              {row}
-            </Fragment>
-          ))
+        ? Children.toArray(children)
+            .slice(0, rowLimit)
+            .map((row, index) => (
+              <Fragment key={row.key}>
+                {index > 0 && <View style={styles.divider} />}
+                {row}
+              </Fragment>
+            ))
         : children}
     </View>
   );
@@ -31,15 +37,7 @@ export default function Card({
   return (
     <View style={styles.section}>
       <View style={styles.heading}>
-        <Text
-          role="heading"
-          variant="label"
-          size={15}
-          color="textSecondary"
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <SectionLabel title={title} style={styles.title} />
         {action}
       </View>
       {card}
@@ -54,7 +52,6 @@ const createStyles = ({ colors, surface }) =>
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      paddingLeft: 6,
     },
     title: { flexGrow: 1, flexShrink: 1 },
     card: { borderRadius: RADII.large, ...surface },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMediaConsent, usePhotoImport } from '../../hooks/useMediaImport';
+import { useMediaConsent } from '../../hooks/useMediaConsent';
+import { usePhotoImport } from '../../hooks/usePhotoImport';
 import Button from './Button';
 import { ConsentNotice, MediaErrorNotice } from './MediaNotices';
 

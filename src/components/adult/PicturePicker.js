@@ -2,13 +2,14 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createPictureLibrary } from '../../content/library';
-import { useMediaCleanup } from '../../hooks/useMediaImport';
+import { useMediaCleanup } from '../../hooks/useMediaCleanup';
 import { useStyles } from '../../hooks/useTheme';
 import { RADII } from '../../theme';
 import Icon from '../Icon';
 import Picture from '../Picture';
 import Text from '../Text';
 import Button from './Button';
+import FieldError from './FieldError';
 import LibrarySheet from './Library/LibrarySheet';
 import PhotoButtons from './PhotoButtons';
 
@@ -78,11 +79,7 @@ export default function PicturePicker({
           style={styles.button}
         />
       </View>
-      {error ? (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       <PhotoButtons
         studentId={studentId}
         onImport={({ mediaRef }) => onChange(mediaRef)}

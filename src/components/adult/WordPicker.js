@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createWordLibrary } from '../../content/library';
 import { listEntries } from '../../domain/librarySearch';
+import { toggleValue } from '../../domain/lists';
 import Text from '../Text';
 import Button from './Button';
+import FieldError from './FieldError';
 import LibrarySheet from './Library/LibrarySheet';
 import LibraryTile from './Library/LibraryTile';
 
@@ -39,13 +41,7 @@ export default function WordPicker({
     maxCount,
   });
 
-  function toggleEntry({ id }) {
-    onChange(
-      value.includes(id)
-        ? value.filter(otherId => otherId !== id)
-        : [...value, id],
-    );
-  }
+  const toggleEntry = ({ id }) => onChange(toggleValue(value, id));
 
   function getTileProps({ id }) {
     const isSelected = value.includes(id);
@@ -82,11 +78,7 @@ export default function WordPicker({
         label={t('media.words.choose')}
         onPress={() => setOpen(true)}
       />
-      {error ? (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {isOpen && (
         <LibrarySheet
           title={t('media.words.choose')}

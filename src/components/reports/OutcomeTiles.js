@@ -4,6 +4,7 @@ import { useStyles } from '../../hooks/useTheme';
 import { RADII } from '../../theme';
 import { OUTCOME_COLORS } from '../../theme/reportColors';
 import { formatPeriod } from '../../translations/reportText';
+import SectionLabel from '../adult/SectionLabel';
 import Text from '../Text';
 
 /** The counts of first, independent, assisted and no-response trials over the whole period. */
@@ -12,18 +13,12 @@ export default function OutcomeTiles({ report: { counts, period } }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.section}>
-      <Text
-        role="heading"
-        variant="label"
-        size={15}
-        color="textSecondary"
-        style={styles.inset}
-      >
-        {t('reports.outcomes.title', {
+      <SectionLabel
+        title={t('reports.outcomes.title', {
           period: formatPeriod(period),
           count: counts.total,
         })}
-      </Text>
+      />
       <View style={styles.tiles}>
         {Object.entries(OUTCOME_COLORS).map(([name, color]) => {
           const label = t(`reports.outcomes.${name}`);

@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
-
-const DAYS_PER_WEEK = 7;
+import { getWeekStart } from '../weeks';
 
 /** Shortest first. A chart has `count` points, one per `unit`. */
 export const PERIODS = [
@@ -24,9 +23,7 @@ export function getPeriod(periodId) {
  */
 export function listIntervals({ unit, count }, today) {
   const day = dayjs(today).startOf('day');
-  const daysSinceMonday = (day.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
-  const lastStart =
-    unit === 'week' ? day.subtract(daysSinceMonday, 'day') : day;
+  const lastStart = unit === 'week' ? dayjs(getWeekStart(day)) : day;
   return Array.from({ length: count }, (_, index) => {
     const start = lastStart.subtract(count - 1 - index, unit);
     return {

@@ -86,7 +86,7 @@ function renderEntries(lines, getLabel) {
 export function createGuidePage(activity) {
   const { goal, levels, script, fading, followUp } = activity.guide;
   const levelEntries = renderEntries(levels, index =>
-    i18n.t('print.level', { level: index + 1 }),
+    i18n.t('common.level', { level: index + 1 }),
   );
   const scriptEntries = renderEntries(script, index =>
     i18n.t(`print.guide.promptLevels.${index}`),

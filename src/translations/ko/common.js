@@ -14,6 +14,7 @@ export default {
   nextPage: '다음 쪽',
   homework: '숙제',
   student: '학생',
+  level: '{{level}}단계',
   stamp: '참 잘했어요',
   stamped: '도장 받았어요',
   needsSignIn: '{{label}}, 다시 로그인해야 해요',

@@ -5,6 +5,7 @@ const FAILED_RECORDING =
 
 export default {
   library: {
+    category: '주제',
     search: '낱말로 찾기',
     clearSearch: '찾는 말 지우기',
     noResults: '찾는 낱말이 없어요',

@@ -15,7 +15,6 @@ export default {
   },
   missingPhoto:
     '아직 이 기기로 받지 못한 사진은 빈칸으로 인쇄돼요. 인터넷에 연결한 뒤 다시 열어 주세요.',
-  level: '{{level}}단계',
   catalog: {
     search: '활동 찾기',
     allAreas: '전체',
@@ -86,7 +85,6 @@ export default {
       category: '주제와 묶음을 고르면 그 낱말이 한 장에 담겨요.',
       chosen: '고른 낱말은 저장되어 다음에도 그대로 인쇄할 수 있어요.',
     },
-    category: '주제',
     subcategory: '묶음',
     wholeCategory: '모두',
     essentialRow: '꼭 필요한 말 넣기',

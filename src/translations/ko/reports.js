@@ -5,7 +5,6 @@ export default {
     '이 기록은 한 상황에서 한 과제를 관찰한 것입니다. 진단이 아니며, 아이의 가치나 장애 정도를 뜻하지 않습니다.',
   allAreas: '전체',
   count: '{{count}}회',
-  level: '{{level}}단계',
   rate: '스스로 성공한 비율',
   shortDateFormat: 'M/D',
   period: {

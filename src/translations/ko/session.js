@@ -15,7 +15,6 @@ export default {
   activitiesTitle: '한 활동',
   noActivities: '아이 화면에서 활동을 하면 여기에 모여요.',
   noPastActivities: '이 수업에는 활동 기록이 없어요.',
-  runLevel: '{{level}}단계',
   outcomes: {
     independent: '스스로 {{count}}',
     assisted: '도움받아 성공 {{count}}',

@@ -11,7 +11,7 @@ import Card from '../Card';
 import DeleteButton from '../DeleteButton';
 import EmptyState from '../EmptyState';
 import IconButton from '../IconButton';
-import { useSaveWithToast } from '../useFormSubmit';
+import { useSaveWithToast } from '../useSaveWithToast';
 import ItemRow from './ItemRow';
 
 /**

@@ -1,12 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  FlatList,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   isBlankQuery,
   listEntries,
@@ -14,11 +8,9 @@ import {
 } from '../../../domain/librarySearch';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useTheme } from '../../../hooks/useTheme';
-import { PAGE_MARGIN } from '../../../theme';
-import Picture from '../../Picture';
-import Text from '../../Text';
-import Chip from '../Chip';
 import EmptyState from '../EmptyState';
+import SectionLabel from '../SectionLabel';
+import CategoryChips from './CategoryChips';
 import LibraryTile from './LibraryTile';
 import SearchField from './SearchField';
 
@@ -37,34 +29,6 @@ function createRows(sections, columnCount) {
         entries: entries.slice(index * columnCount, (index + 1) * columnCount),
       }),
     ),
-  );
-}
-
-function CategoryChips({ categories, categoryId, isWrapped, onChange }) {
-  const chips = categories.map(({ id, label, pictureId }) => (
-    <Chip
-      key={id}
-      label={label}
-      leading={
-        <Picture pictureId={pictureId} imageStyle="realistic" size={22} />
-      }
-      isSelected={id === categoryId}
-      onPress={() => onChange(id)}
-    />
-  ));
-  if (isWrapped) {
-    return <View style={styles.wrappedChips}>{chips}</View>;
-  }
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.chipScroller}
-      contentContainerStyle={styles.chips}
-    >
-      {chips}
-    </ScrollView>
   );
 }
 
@@ -108,17 +72,7 @@ export default function LibraryBrowser({
     const tileWidth = Math.floor((width + GAP) / columnCount - GAP);
     const renderRow = ({ item: { heading, entries } }) => (
       <>
-        {heading && (
-          <Text
-            role="heading"
-            variant="label"
-            size={15}
-            color="textSecondary"
-            style={styles.heading}
-          >
-            {heading}
-          </Text>
-        )}
+        {heading && <SectionLabel title={heading} style={styles.heading} />}
         <View style={styles.row}>
           {entries.map(entry => (
             <LibraryTile
@@ -159,7 +113,7 @@ export default function LibraryBrowser({
       {!isSearching && (
         <CategoryChips
           categories={categories}
-          categoryId={category.id}
+          value={category.id}
           isWrapped={isTablet}
           onChange={setCategoryId}
         />
@@ -171,9 +125,6 @@ export default function LibraryBrowser({
 
 const styles = StyleSheet.create({
   browser: { flex: 1, gap: 10 },
-  chipScroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PAGE_MARGIN },
-  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  chips: { gap: GAP, paddingHorizontal: PAGE_MARGIN },
-  heading: { paddingLeft: 6, paddingTop: 4, paddingBottom: GAP },
+  heading: { paddingTop: 4, paddingBottom: GAP },
   row: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },
 });

@@ -141,7 +141,7 @@ function renderActivity({ activity, level, counts, runs }) {
     </div>
     <div class="fill">
       <b>${renderFittedText(activity.title, titleBox)}</b>
-      <small>${translate('level', { level })} · ${result}</small>
+      <small>${i18n.t('common.level', { level })} · ${result}</small>
     </div>
   </div>`;
 }

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import Button from '../../../components/adult/Button';
-import Card from '../../../components/adult/Card';
 import Dialog from '../../../components/adult/Dialog';
-import ListRow from '../../../components/adult/ListRow';
+import InfoCard from '../../../components/adult/InfoCard';
 import Notice from '../../../components/adult/Notice';
-import { useSaveWithToast } from '../../../components/adult/useFormSubmit';
+import { useSaveWithToast } from '../../../components/adult/useSaveWithToast';
 import { useStudent } from '../../../hooks/useStudent';
 import { selectAccount } from '../../../state/account';
 import { selectSettings, setConsent } from '../../../state/settings';
@@ -75,13 +74,7 @@ export default function ConsentScreen({ route }) {
           message={t('consent.offline')}
         />
       )}
-      <Card isList>
-        {t('consent.sections', { returnObjects: true }).map(
-          ({ icon, title, text }) => (
-            <ListRow key={title} icon={icon} title={title} description={text} />
-          ),
-        )}
-      </Card>
+      <InfoCard sections={t('consent.sections', { returnObjects: true })} />
       {isWithdrawing && (
         <Dialog
           title={t('consent.withdraw.title')}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import BelowFold from '../../../components/adult/BelowFold';
 import Columns, { Column } from '../../../components/adult/Columns';
 import DeviceLinks from '../../../components/adult/DeviceLinks';
 import DeviceNotices from '../../../components/adult/DeviceNotices';
-import { showToast } from '../../../components/adult/Toast';
+import { useSaveWithToast } from '../../../components/adult/useSaveWithToast';
 import Avatar from '../../../components/Avatar';
 import { useStudent } from '../../../hooks/useStudent';
 import { selectAccount } from '../../../state/account';
@@ -20,19 +20,15 @@ import ToolLinks from './components/ToolLinks';
 export default function GuardianSettingsScreen({ route }) {
   const { studentId } = route.params;
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const saveWithToast = useSaveWithToast();
   const student = useStudent(studentId);
   const settings = useSelector(state => selectSettings(state, studentId));
   const isTeacher = useSelector(selectAccount).profile?.role === 'teacher';
 
-  async function changeSettings(patch) {
-    const { isStored } = await dispatch(updateSettings(studentId, patch));
-    if (!isStored) {
-      showToast(t('common.saveFailed'), 'error');
-    }
-  }
-
-  const sectionProps = { settings, onChange: changeSettings };
+  const sectionProps = {
+    settings,
+    onChange: patch => saveWithToast(updateSettings(studentId, patch)),
+  };
   return (
     <AdultScreen
       isWide

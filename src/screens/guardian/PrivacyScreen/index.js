@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import AdultScreen from '../../../components/adult/AdultScreen';
-import Card from '../../../components/adult/Card';
-import ListRow from '../../../components/adult/ListRow';
+import InfoCard from '../../../components/adult/InfoCard';
 import Notice from '../../../components/adult/Notice';
 import Text from '../../../components/Text';
 
@@ -14,11 +13,7 @@ export default function PrivacyScreen() {
         icon="school"
         message={`${t('device.disclaimer')} ${t('device.privacy.scores')}`}
       />
-      <Card isList>
-        {sections.map(({ icon, title, text }) => (
-          <ListRow key={title} icon={icon} title={title} description={text} />
-        ))}
-      </Card>
+      <InfoCard sections={sections} />
       <Text variant="caption" color="textSecondary" align="center">
         {t('device.privacy.content')}
       </Text>

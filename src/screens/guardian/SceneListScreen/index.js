@@ -12,7 +12,7 @@ import Touchable from '../../../components/adult/Touchable';
 import Icon from '../../../components/Icon';
 import ScenePhoto from '../../../components/ScenePhoto';
 import Text from '../../../components/Text';
-import { useMediaConsent } from '../../../hooks/useMediaImport';
+import { useMediaConsent } from '../../../hooks/useMediaConsent';
 import { useStudent } from '../../../hooks/useStudent';
 import { ROUTES } from '../../../navigation/routeNames';
 import { selectMediaStatus } from '../../../state/media';

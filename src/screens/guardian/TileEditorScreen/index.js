@@ -5,13 +5,13 @@ import Button from '../../../components/adult/Button';
 import Card from '../../../components/adult/Card';
 import DeleteButton from '../../../components/adult/DeleteButton';
 import DiscardGuard from '../../../components/adult/DiscardGuard';
+import FieldError from '../../../components/adult/FieldError';
 import ListRow from '../../../components/adult/ListRow';
 import MediaStatusBadge from '../../../components/adult/MediaStatusBadge';
 import PicturePicker from '../../../components/adult/PicturePicker';
 import TextField from '../../../components/adult/TextField';
 import ToggleRow from '../../../components/adult/ToggleRow';
 import { useFormSubmit } from '../../../components/adult/useFormSubmit';
-import Text from '../../../components/Text';
 import { MAX_LABEL_LENGTH } from '../../../config/limits';
 import { isSameDraft, listMissingFields } from '../../../domain/tileDrafts';
 import { useStudent } from '../../../hooks/useStudent';
@@ -63,9 +63,11 @@ export default function TileEditorScreen({ route }) {
   const footer = (
     <>
       {showsErrors && missingFields.length > 0 && (
-        <Text variant="caption" color="error" align="center" maxScale={1.4}>
-          {t('tiles.editor.incomplete')}
-        </Text>
+        <FieldError
+          message={t('tiles.editor.incomplete')}
+          align="center"
+          maxScale={1.4}
+        />
       )}
       <Button
         label={t('common.save')}

@@ -10,7 +10,7 @@ import GuideModeRow from '../../../components/adult/GuideModeRow';
 import ListRow from '../../../components/adult/ListRow';
 import SessionRow from '../../../components/adult/SessionRow';
 import SkeletonRows from '../../../components/adult/SkeletonRows';
-import { useSaveWithToast } from '../../../components/adult/useFormSubmit';
+import { useSaveWithToast } from '../../../components/adult/useSaveWithToast';
 import Avatar from '../../../components/Avatar';
 import Text from '../../../components/Text';
 import { useHistory } from '../../../hooks/useHistory';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import ChipRow from '../../../../components/adult/ChipRow';
-import Picture from '../../../../components/Picture';
+import CategoryChips from '../../../../components/adult/Library/CategoryChips';
 import { WHOLE_CATEGORY_ID } from '../boardContent';
 
 export default function CategoryOptions({ library, options, onChange }) {
@@ -9,13 +9,8 @@ export default function CategoryOptions({ library, options, onChange }) {
     library.find(({ id }) => id === categoryId).sections;
   return (
     <>
-      <ChipRow
-        label={t('print.board.category')}
-        options={library.map(({ id, label, pictureId }) => ({
-          value: id,
-          label,
-          leading: <Picture pictureId={pictureId} size={26} />,
-        }))}
+      <CategoryChips
+        categories={library}
         value={options.categoryId}
         onChange={categoryId =>
           onChange({ categoryId, sectionId: getSections(categoryId)[0].id })

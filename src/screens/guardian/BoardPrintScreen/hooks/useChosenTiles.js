@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { useSaveWithToast } from '../../../../components/adult/useFormSubmit';
+import { useSaveWithToast } from '../../../../components/adult/useSaveWithToast';
 import {
   createChosenTileRecords,
   listChosenTileIds,

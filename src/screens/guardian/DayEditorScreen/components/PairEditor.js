@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../../../components/adult/Button';
-import { useSaveWithToast } from '../../../../components/adult/useFormSubmit';
+import { useSaveWithToast } from '../../../../components/adult/useSaveWithToast';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
 import { useDaySchedule } from '../../../../hooks/useDaySchedule';

@@ -1,26 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import Card from '../../../../components/adult/Card';
-import OptionGroup from '../../../../components/adult/OptionGroup';
+import { ChoiceCountOptions } from '../../../../components/adult/SettingOptions';
 import SliderRow from '../../../../components/adult/SliderRow';
 import ToggleRow from '../../../../components/adult/ToggleRow';
 import { SETTING_RANGES } from '../../../../domain/settings';
-
-const { min, max } = SETTING_RANGES.choiceCount;
-const CHOICE_COUNTS = Array.from(
-  { length: max - min + 1 },
-  (_, index) => min + index,
-);
 
 export default function ActivitySection({ settings, onChange }) {
   const { t } = useTranslation();
   return (
     <Card title={t('guardian.activity.title')}>
-      <OptionGroup
-        label={t('guardian.activity.choiceCount')}
-        options={CHOICE_COUNTS.map(count => ({
-          value: count,
-          label: t('guardian.activity.choiceCountOption', { count }),
-        }))}
+      <ChoiceCountOptions
         value={settings.choiceCount}
         onChange={choiceCount => onChange({ choiceCount })}
       />

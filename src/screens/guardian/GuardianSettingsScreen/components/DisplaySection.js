@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../../components/adult/Card';
-import OptionGroup from '../../../../components/adult/OptionGroup';
+import { ImageStyleOptions } from '../../../../components/adult/SettingOptions';
 import SliderRow from '../../../../components/adult/SliderRow';
 import ToggleRow from '../../../../components/adult/ToggleRow';
-import Picture from '../../../../components/Picture';
 import Text from '../../../../components/Text';
-import { SETTING_OPTIONS, SETTING_RANGES } from '../../../../domain/settings';
+import { SETTING_RANGES } from '../../../../domain/settings';
 import { useStyles } from '../../../../hooks/useTheme';
 import { RADII, TEXT_VARIANTS } from '../../../../theme';
 
@@ -26,14 +25,8 @@ export default function DisplaySection({ settings, onChange }) {
   );
   return (
     <Card title={t('guardian.display.title')}>
-      <OptionGroup
-        label={t('guardian.display.imageStyle')}
-        minOptionWidth={72}
-        options={SETTING_OPTIONS.imageStyle.map(value => ({
-          value,
-          label: t(`guardian.display.imageStyles.${value}`),
-          preview: <Picture pictureId="dog" imageStyle={value} size={68} />,
-        }))}
+      <ImageStyleOptions
+        hasPreviews
         value={settings.imageStyle}
         onChange={imageStyle => onChange({ imageStyle })}
       />

@@ -7,6 +7,7 @@ import Card from '../../../../components/adult/Card';
 import DeleteButton from '../../../../components/adult/DeleteButton';
 import DiscardGuard from '../../../../components/adult/DiscardGuard';
 import EmptyState from '../../../../components/adult/EmptyState';
+import FieldError from '../../../../components/adult/FieldError';
 import Notice from '../../../../components/adult/Notice';
 import PhotoButtons from '../../../../components/adult/PhotoButtons';
 import TextField from '../../../../components/adult/TextField';
@@ -18,7 +19,7 @@ import {
   findSceneError,
   replacePhoto,
 } from '../../../../domain/scenes';
-import { useMediaCleanup } from '../../../../hooks/useMediaImport';
+import { useMediaCleanup } from '../../../../hooks/useMediaCleanup';
 import { useStudent } from '../../../../hooks/useStudent';
 import { selectMediaStatus } from '../../../../state/media';
 import { deleteScene, saveScene, selectScenes } from '../../../../state/scenes';
@@ -61,15 +62,11 @@ export default function SceneForm({ studentId, sceneId }) {
   const footer = hasPhoto && (
     <>
       {showsErrors && errorKind && (
-        <Text
-          role="alert"
-          variant="caption"
-          color="error"
+        <FieldError
+          message={t(`scenes.editor.errors.${errorKind}`)}
           align="center"
           maxScale={1.4}
-        >
-          {t(`scenes.editor.errors.${errorKind}`)}
-        </Text>
+        />
       )}
       <Button
         label={t('common.save')}

@@ -9,7 +9,7 @@ import {
 } from '../../../../components/adult/MediaNotices';
 import Notice from '../../../../components/adult/Notice';
 import Text from '../../../../components/Text';
-import { useMediaConsent } from '../../../../hooks/useMediaImport';
+import { useMediaConsent } from '../../../../hooks/useMediaConsent';
 import { useServices } from '../../../../hooks/useServices';
 import { selectMediaStatus } from '../../../../state/media';
 import { MAX_RECORDING_SECONDS } from '../hooks/useVoiceRecording';

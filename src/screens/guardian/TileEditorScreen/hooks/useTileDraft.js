@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { isMediaRef } from '../../../../domain/mediaRefs';
 import { createTileDraft, isSameDraft } from '../../../../domain/tileDrafts';
-import { useMediaCleanup } from '../../../../hooks/useMediaImport';
+import { useMediaCleanup } from '../../../../hooks/useMediaCleanup';
 import { selectRecord } from '../../../../state/records';
 import { selectSettings } from '../../../../state/settings';
 

@@ -5,7 +5,7 @@ import Card from '../../../../components/adult/Card';
 import DeleteButton from '../../../../components/adult/DeleteButton';
 import EmptyState from '../../../../components/adult/EmptyState';
 import ListRow from '../../../../components/adult/ListRow';
-import { useSaveWithToast } from '../../../../components/adult/useFormSubmit';
+import { useSaveWithToast } from '../../../../components/adult/useSaveWithToast';
 import { deleteRecords, selectRecords } from '../../../../state/records';
 
 /** The sentences that the child saved, newest first. */

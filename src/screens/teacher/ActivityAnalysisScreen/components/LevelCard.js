@@ -1,44 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import Card from '../../../../components/adult/Card';
+import LevelOptions from '../../../../components/adult/LevelOptions';
 import Notice from '../../../../components/adult/Notice';
-import OptionGroup from '../../../../components/adult/OptionGroup';
-import { showToast } from '../../../../components/adult/Toast';
 import ToggleRow from '../../../../components/adult/ToggleRow';
-import Text from '../../../../components/Text';
-import { MAX_LEVEL } from '../../../../domain/difficulty';
+import { useSaveWithToast } from '../../../../components/adult/useSaveWithToast';
 import { updateProgress } from '../../../../state/levels';
 
 /** Sets the student's level of one activity, and pins it if the activity is scored. */
 export default function LevelCard({ studentId, summary }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const saveWithToast = useSaveWithToast();
   const { activity, level, isPinned, recent } = summary;
-  const options = Array.from({ length: MAX_LEVEL }, (_, index) => ({
-    value: index + 1,
-    label: t('reports.level', { level: index + 1 }),
-  }));
 
-  async function saveChanges(changes) {
-    const { isStored } = await dispatch(
-      updateProgress(studentId, activity, changes),
-    );
-    if (!isStored) {
-      showToast(t('common.saveFailed'), 'error');
-    } else if (changes.level) {
-      showToast(t('reports.levels.saved', changes));
-    }
-  }
+  const saveProgress = (changes, message) =>
+    saveWithToast(updateProgress(studentId, activity, changes), message);
 
   return (
     <Card title={t('reports.levels.title')}>
-      <OptionGroup
-        options={options}
+      <LevelOptions
+        activity={activity}
         value={level}
-        minOptionWidth={50}
-        onChange={value => saveChanges({ level: value })}
+        onChange={value =>
+          saveProgress(
+            { level: value },
+            t('reports.levels.saved', { level: value }),
+          )
+        }
       />
-      <Text size={15}>{activity.guide.levels[level - 1]}</Text>
       {recent.total > 0 && (
         <Notice
           icon="stats-chart"
@@ -50,7 +38,7 @@ export default function LevelCard({ studentId, summary }) {
           title={t('reports.levels.pin')}
           description={t(`reports.levels.${isPinned ? 'pinned' : 'automatic'}`)}
           value={isPinned}
-          onChange={value => saveChanges({ isPinned: value })}
+          onChange={value => saveProgress({ isPinned: value })}
         />
       ) : (
         <Notice message={t('reports.levels.openEnded')} />

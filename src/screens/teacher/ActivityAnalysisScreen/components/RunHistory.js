@@ -19,7 +19,7 @@ function describeRun(run, t) {
     .filter(([, count]) => count > 0)
     .map(([name, count]) => `${t(`openEnded.observations.${name}`)} ${count}`);
   const progress = [
-    t('reports.level', { level: run.level }),
+    t('common.level', { level: run.level }),
     run.endedAt
       ? t('reports.runs.finished')
       : t('reports.runs.partial', { count: run.completedItemCount }),

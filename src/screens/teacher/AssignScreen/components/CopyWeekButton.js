@@ -4,7 +4,7 @@ import { useStore } from 'react-redux';
 import Button from '../../../../components/adult/Button';
 import Dialog from '../../../../components/adult/Dialog';
 import { showToast } from '../../../../components/adult/Toast';
-import { useSaveWithToast } from '../../../../components/adult/useFormSubmit';
+import { useSaveWithToast } from '../../../../components/adult/useSaveWithToast';
 import { saveAssignments, selectWeekCopy } from '../../../../state/planning';
 
 /** Copies the previous week into the week of `date`, after a confirmation with the counts. */

@@ -4,7 +4,7 @@ import Card from '../../../../components/adult/Card';
 import Dialog from '../../../../components/adult/Dialog';
 import IconButton from '../../../../components/adult/IconButton';
 import ListRow from '../../../../components/adult/ListRow';
-import { useSaveWithToast } from '../../../../components/adult/useFormSubmit';
+import { useSaveWithToast } from '../../../../components/adult/useSaveWithToast';
 import Avatar from '../../../../components/Avatar';
 import { getPlanProgress } from '../../../../domain/classSummary';
 import { canMoveAssignment, moveAssignment } from '../../../../domain/planning';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Card from '../../../../components/adult/Card';
+import FieldError from '../../../../components/adult/FieldError';
 import Notice from '../../../../components/adult/Notice';
 import OptionGroup from '../../../../components/adult/OptionGroup';
 import StudentCheckboxes from '../../../../components/adult/StudentCheckboxes';
@@ -37,7 +38,7 @@ export default function ActivityFields({
           max: MAX_WORD_COUNT,
         })
       : undefined;
-  const studentsError = getError('studentIds');
+
   return (
     <>
       <Card>
@@ -88,11 +89,7 @@ export default function ActivityFields({
             })}
           />
         )}
-        {studentsError && (
-          <Text role="alert" variant="caption" color="error">
-            {studentsError}
-          </Text>
-        )}
+        <FieldError message={getError('studentIds')} />
       </Card>
       <Card>
         <TextField

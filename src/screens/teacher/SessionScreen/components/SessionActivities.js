@@ -18,7 +18,7 @@ function RunRow({ run, trials }) {
   const activity = useActivity(run.activityId, run.studentId);
   const counts = countOutcomes(trials);
   const facts = [
-    t('session.runLevel', { level: run.level }),
+    t('common.level', { level: run.level }),
     ...OUTCOMES.filter(outcome => counts[outcome] > 0).map(outcome =>
       t(`session.outcomes.${outcome}`, { count: counts[outcome] }),
     ),

@@ -3,22 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../../../components/adult/Button';
 import Card from '../../../../components/adult/Card';
-import OptionGroup from '../../../../components/adult/OptionGroup';
+import LevelOptions from '../../../../components/adult/LevelOptions';
+import {
+  ChoiceCountOptions,
+  ImageStyleOptions,
+} from '../../../../components/adult/SettingOptions';
 import PrintScreen from '../../../../components/print/PrintScreen';
-import Text from '../../../../components/Text';
 import { toRandomSeed } from '../../../../domain/runs';
-import { SETTING_OPTIONS, SETTING_RANGES } from '../../../../domain/settings';
 import { useStudent } from '../../../../hooks/useStudent';
 import { createWorksheetPage } from '../../../../printing/pages/worksheet';
 import { selectRecord } from '../../../../state/records';
 import { selectSettings } from '../../../../state/settings';
 
 const createRandomSeed = () => toRandomSeed(Math.random());
-
-function listChoiceCounts() {
-  const { min, max } = SETTING_RANGES.choiceCount;
-  return Array.from({ length: max - min + 1 }, (_, index) => min + index);
-}
 
 /** The options start from the student's level and settings. Changing them saves nothing. */
 export default function WorksheetEditor({ activity, studentId }) {
@@ -63,35 +60,17 @@ export default function WorksheetEditor({ activity, studentId }) {
       }
     >
       <Card>
-        <OptionGroup
+        <LevelOptions
           label={t('print.worksheets.level')}
-          minOptionWidth={48}
-          options={activity.guide.levels.map((_, index) => ({
-            value: index + 1,
-            label: t('print.level', { level: index + 1 }),
-          }))}
+          activity={activity}
           value={options.level}
           onChange={level => updateOptions({ level })}
         />
-        <Text variant="caption" color="textSecondary">
-          {activity.guide.levels[options.level - 1]}
-        </Text>
-        <OptionGroup
-          label={t('guardian.activity.choiceCount')}
-          options={listChoiceCounts().map(count => ({
-            value: count,
-            label: t('guardian.activity.choiceCountOption', { count }),
-          }))}
+        <ChoiceCountOptions
           value={options.choiceCount}
           onChange={choiceCount => updateOptions({ choiceCount })}
         />
-        <OptionGroup
-          label={t('guardian.display.imageStyle')}
-          minOptionWidth={72}
-          options={SETTING_OPTIONS.imageStyle.map(value => ({
-            value,
-            label: t(`guardian.display.imageStyles.${value}`),
-          }))}
+        <ImageStyleOptions
           value={options.imageStyle}
           onChange={imageStyle => updateOptions({ imageStyle })}
         />

@@ -1,29 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { useSelector } from 'react-redux';
-import { isMediaRef } from '../domain/mediaRefs';
-import { selectSettings } from '../state/settings';
+import { useState } from 'react';
 import { useServices } from './useServices';
-
-export function useMediaConsent(studentId) {
-  return useSelector(state => selectSettings(state, studentId).mediaConsent);
-}
-
-/** On unmount, deletes each file that `mediaRef` has named and that no saved record refers to. */
-export function useMediaCleanup(studentId, mediaRef) {
-  const { media } = useServices();
-  const seenRefs = useRef(new Set());
-
-  useEffect(() => {
-    if (isMediaRef(mediaRef)) {
-      seenRefs.current.add(mediaRef);
-    }
-  }, [mediaRef]);
-
-  useEffect(() => {
-    const refs = seenRefs.current;
-    return () => refs.forEach(ref => media.remove(studentId, ref));
-  }, [media, studentId]);
-}
 
 /**
  * `importPhoto('library' | 'camera')` stores a photo and calls `onImport({mediaRef, aspectRatio})`.

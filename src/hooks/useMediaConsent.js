@@ -1,0 +1,6 @@
+import { useSelector } from 'react-redux';
+import { selectSettings } from '../state/settings';
+
+export function useMediaConsent(studentId) {
+  return useSelector(state => selectSettings(state, studentId).mediaConsent);
+}
