@@ -91,7 +91,7 @@ test("deleting an adult's own step deletes its photo on the server", async ({
 
   await device.getButton('치료실 빼기').tap();
   await device.getButton('치료실 완전히 지우기').tap();
-  await device.getButton('삭제').tap();
+  await device.getButton('지우기').tap();
 
   await waitForMediaStatus(api, student, imageRef, 404);
 });

@@ -148,7 +148,7 @@ describe('Scene Editor', () => {
     const { server, pullRecords } = await createScene();
     await pressControl('냉장고');
     await pressControl('장면 지우기');
-    await pressControl('삭제');
+    await pressControl('지우기');
     await waitFor(() => expect(server.mediaFiles.size).toBe(0));
     expect([
       ...(await pullRecords('scenes')),

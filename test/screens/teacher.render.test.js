@@ -64,7 +64,7 @@ it('starts a session with guide mode on', async () => {
   await pressControl('수업 시작');
   await pressControl(displayLabel);
   expect(await findButton('수업 끝내기')).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: '지도 모드' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: '가이드 모드' })).toBeChecked();
 });
 
 async function openPastSession(fields) {
@@ -146,7 +146,7 @@ describe('a stored custom activity', () => {
 
   it('leaves the list once its deletion is confirmed', async () => {
     await pressControl('활동 지우기');
-    await pressControl('삭제');
+    await pressControl('지우기');
     expect(await findText(/꼭 맞는 활동을 만들어/)).toBeOnTheScreen();
   });
 });

@@ -123,7 +123,7 @@ describe('words', () => {
     });
     await pressControl('뽀삐');
     await pressControl('낱말 지우기');
-    await pressControl('삭제');
+    await pressControl('지우기');
     expect(await pullRecords('boardTiles')).toEqual([]);
   });
 
@@ -133,7 +133,7 @@ describe('words', () => {
     });
     await pressControl('문장', 'radio');
     await pressControl('물 주세요. 지우기');
-    await pressControl('삭제');
+    await pressControl('지우기');
     expect(await pullRecords('sentences')).toEqual([]);
   });
 });

@@ -35,7 +35,7 @@ export default {
   activitiesTitle: '무엇을',
   weekdays: '평일 모두',
   customArea: '직접 만든',
-  onlyFor: '{{students}}에게만 나가요',
+  onlyFor: '{{students}}에게만 내요',
   noRecipient: '고른 학생은 이 활동을 받지 않았어요',
   selectedTitle: '다른 영역에서 고른 활동',
   summary:

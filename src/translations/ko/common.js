@@ -6,7 +6,7 @@ export default {
   close: '닫기',
   confirm: '확인',
   save: '저장',
-  delete: '삭제',
+  delete: '지우기',
   retry: '다시 시도',
   loading: '불러오는 중',
   deleteDigit: '한 자리 지우기',

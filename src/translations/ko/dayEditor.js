@@ -42,7 +42,7 @@ export default {
     },
   },
   list: {
-    emptyMessage: '아래 단추로 새로 만들 수 있어요.',
+    emptyMessage: '아래 버튼으로 새로 만들 수 있어요.',
     edit: '{{label}} 고치기',
     moveUp: '{{label}} 위로',
     moveDown: '{{label}} 아래로',

@@ -5,6 +5,7 @@ export default {
   percent: '{{value}}%',
   links: {
     report: '학습 기록',
+    analysis: '학습 분석',
     day: '일과 꾸미기',
     tiles: '낱말 카드',
     scenes: '생활 장면',
@@ -18,7 +19,7 @@ export default {
     waitSeconds: '기다리는 시간',
     waitHint: '이 시간이 지나면 도움을 한 단계씩 줘요.',
     parentMode: '부모 모드',
-    parentModeHint: '활동 화면 아래에 함께 하는 어른을 위한 안내가 나와요.',
+    parentModeHint: '활동 화면 아래에 어른을 위한 도움말과 버튼이 나와요.',
     quietCelebration: '조용한 칭찬',
     quietCelebrationHint: '효과음과 움직임 없이 도장을 보여 줘요.',
   },
@@ -50,7 +51,8 @@ export default {
         '동그라미가 다 찰 때까지 누르고 있으면 골라요. 스치는 손은 무시해요.',
       switchScan:
         '보라색 네모가 차례로 옮겨 가요. 스위치(스페이스, 엔터)나 화면 아무 곳이나 누르면 골라요.',
-      dwell: '포인터나 손가락이 그림 위에 머무르면 골라요. 밀고 들어와도 돼요.',
+      dwell:
+        '포인터나 손가락이 그림 위에 머무르면 골라요. 화면에 댄 채로 옮겨 와도 돼요.',
     },
     timings: {
       switchScan: '옮겨 가는 간격',
@@ -63,7 +65,7 @@ export default {
     practiceDone: '설정으로 돌아가기',
   },
   speech: {
-    title: '목소리',
+    title: '말소리',
     speechRate: '말하는 속도',
     register: '의사소통판 말투',
     options: {

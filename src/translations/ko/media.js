@@ -32,7 +32,7 @@ export default {
     delete: '녹음 지우기',
   },
   deleteTitle: '지울까요?',
-  deleted: '지웠어요.',
+  deleted: '지웠어요',
   statuses: {
     waiting: '올리기 대기 중',
     missing: '내려받는 중',

@@ -37,7 +37,7 @@ export default {
     spoken_casual: '끝까지 했어! 참 잘했어.',
   },
   adultBar: {
-    parent: '함께',
+    parent: '부모',
     guide: '가이드',
     assist: '도와줬어요',
     wait: '기다리기',

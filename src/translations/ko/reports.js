@@ -16,7 +16,7 @@ export default {
   },
   point: {
     day: { current: '오늘', first: '첫날', format: 'M월 D일 (dd)' },
-    week: { current: '이번 주', first: '첫 주', format: 'M월 D일 주' },
+    week: { current: '이번 주', first: '첫 주', format: 'M월 D일 주간' },
     previous: '이전 기록',
     next: '다음 기록',
     total: '{{name}} {{count}}회',
@@ -66,7 +66,7 @@ export default {
     advice: '기기를 몸 가운데에 놓고, 모든 그림에 손이 닿는지 살펴봐 주세요.',
     positions: ['첫 번째', '두 번째', '세 번째', '네 번째', '다섯 번째'],
   },
-  areas: { title: '영역별', runs: '{{count}}번 놀이' },
+  areas: { title: '영역별', runs: '{{count}}번 했어요' },
   activities: {
     title: '활동별',
     recentTitle: '최근에 한 활동',
@@ -74,7 +74,7 @@ export default {
     recent: '최근 {{count}}회',
     newLevel: '이 단계는 아직 안 했어요',
     notPlayed: '이 기간에 안 했어요',
-    runs: '{{count}}번 놀이',
+    runs: '{{count}}번 했어요',
     guide: '지도안 보기',
   },
   levels: {

@@ -44,7 +44,7 @@ export default {
       noHotspot: '사진을 눌러 말풍선을 하나 이상 놓아 주세요.',
       noWord: '낱말이 없는 말풍선이 있어요.',
     },
-    saved: '장면을 저장했어요.',
+    saved: '장면을 저장했어요',
     delete: '장면 지우기',
     deleteMessage:
       '‘{{title}}’ 장면과 사진이 모든 기기에서 지워지고 되돌릴 수 없어요.',

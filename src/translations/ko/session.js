@@ -12,7 +12,7 @@ export default {
   endMessage: '메모는 끝낸 뒤에도 고칠 수 있어요.',
   endConfirm: '끝내기',
   ended: '수업을 저장했어요',
-  activitiesTitle: '한 활동',
+  activitiesTitle: '수업에서 한 활동',
   noActivities: '아이 화면에서 활동을 하면 여기에 모여요.',
   noPastActivities: '이 수업에는 활동 기록이 없어요.',
   outcomes: {

@@ -53,7 +53,7 @@ export default {
     cannotHideHint: '급할 때 꼭 필요한 말이라 언제나 보여요.',
     reset: '처음대로 되돌리기',
     resetHint: '저장하면 원래의 낱말, 그림, 음성으로 돌아가요.',
-    saved: '카드를 저장했어요.',
+    saved: '카드를 저장했어요',
     delete: '낱말 지우기',
     deleteMessage: '‘{{word}}’ 카드가 모든 기기에서 지워지고 되돌릴 수 없어요.',
   },

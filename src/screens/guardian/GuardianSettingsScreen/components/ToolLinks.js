@@ -9,9 +9,11 @@ import { ROUTES } from '../../../../navigation/routeNames';
 import { RADII } from '../../../../theme';
 
 function listTools(isTeacher) {
-  const reportRoute = isTeacher ? ROUTES.analysis : ROUTES.guardianReport;
+  const reportLink = isTeacher
+    ? { id: 'analysis', routeName: ROUTES.analysis }
+    : { id: 'report', routeName: ROUTES.guardianReport };
   return [
-    { id: 'report', routeName: reportRoute, icon: 'stats-chart', tint: 'blue' },
+    { ...reportLink, icon: 'stats-chart', tint: 'blue' },
     {
       id: 'day',
       routeName: ROUTES.dayEditor,
