@@ -8,6 +8,7 @@ export const PAGE_MARGIN = 16;
 export const CHILD_TARGET_SIZE = 56;
 export const ADULT_TARGET_SIZE = 44;
 export const ADULT_CONTENT_WIDTH = 720;
+export const ADULT_WIDE_CONTENT_WIDTH = 1120;
 
 /**
  * `surface` lifts a card off the page. `outline` bounds a tinted shape, whose

@@ -10,7 +10,11 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useStyles } from '../../hooks/useTheme';
-import { ADULT_CONTENT_WIDTH, PAGE_MARGIN } from '../../theme';
+import {
+  ADULT_CONTENT_WIDTH,
+  ADULT_WIDE_CONTENT_WIDTH,
+  PAGE_MARGIN,
+} from '../../theme';
 import ScreenFrame from '../ScreenFrame';
 import Text from '../Text';
 import IconButton from './IconButton';
@@ -18,6 +22,7 @@ import IconButton from './IconButton';
 /**
  * The frame of every adult screen: a header, content that scrolls clear of the
  * keyboard, and a fixed `footer`. A screen with its own list passes `isScrollable={false}`.
+ * `isWide` makes room on a tablet for content in `Columns`.
  */
 export default function AdultScreen({
   title,
@@ -26,6 +31,7 @@ export default function AdultScreen({
   footer,
   onBack,
   isScrollable = true,
+  isWide = false,
   scrollViewRef,
   children,
 }) {
@@ -37,14 +43,11 @@ export default function AdultScreen({
   const appliedScrollViewRef = scrollViewRef ?? ownScrollViewRef;
   useFocusedInputScroll(appliedScrollViewRef);
   const bottomPadding = { paddingBottom: insets.bottom + PAGE_MARGIN };
-  const contentStyle = [
-    styles.column,
-    styles.content,
-    !footer && bottomPadding,
-  ];
+  const columnStyle = [styles.column, isWide && styles.wideColumn];
+  const contentStyle = [columnStyle, styles.content, !footer && bottomPadding];
   return (
     <ScreenFrame>
-      <View style={[styles.column, styles.header]}>
+      <View style={[columnStyle, styles.header]}>
         <IconButton
           label={t('common.back')}
           icon="chevron-back"
@@ -95,6 +98,7 @@ const createStyles = ({ colors }) =>
       alignSelf: 'center',
       paddingHorizontal: PAGE_MARGIN,
     },
+    wideColumn: { maxWidth: ADULT_WIDE_CONTENT_WIDTH },
     header: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,7 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePrint } from '../../hooks/usePrint';
-import { ADULT_CONTENT_WIDTH } from '../../theme';
 import AdultScreen from '../adult/AdultScreen';
+import Columns, { Column } from '../adult/Columns';
 import PagePreview from './PagePreview';
 import PrintActions from './PrintActions';
 
@@ -17,26 +16,22 @@ export default function PrintScreen({
   ...screenProps
 }) {
   const printState = usePrint(page);
-  const isWide = useWindowDimensions().width >= ADULT_CONTENT_WIDTH;
-  const columnStyle = [styles.column, isWide && styles.wideColumn];
   return (
-    <AdultScreen footer={<PrintActions {...printState} />} {...screenProps}>
-      <View style={[styles.column, isWide && styles.columns]}>
-        {children ? <View style={columnStyle}>{children}</View> : null}
-        <View style={columnStyle}>
+    <AdultScreen
+      isWide={Boolean(children)}
+      footer={<PrintActions {...printState} />}
+      {...screenProps}
+    >
+      <Columns>
+        {children ? <Column>{children}</Column> : null}
+        <Column>
           {page ? (
             <PagePreview {...printState} action={previewAction} />
           ) : (
             emptyState
           )}
-        </View>
-      </View>
+        </Column>
+      </Columns>
     </AdultScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row' },
-  column: { gap: 16 },
-  wideColumn: { flex: 1 },
-});

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import AreaChips from '../../../components/adult/AreaChips';
+import Columns, { Column } from '../../../components/adult/Columns';
 import IconButton from '../../../components/adult/IconButton';
 import NoStudentsCard from '../../../components/adult/NoStudentsCard';
 import StudentChips from '../../../components/adult/StudentChips';
@@ -40,6 +41,7 @@ export default function AnalysisScreen({ navigation, route }) {
 
   return (
     <AdultScreen
+      isWide
       title={t('reports.studentTitle', { student: student.displayLabel })}
       scrollViewRef={scrollView}
       accessory={
@@ -57,19 +59,25 @@ export default function AnalysisScreen({ navigation, route }) {
         onChange={setAreaId}
       />
       <ReportContent {...state}>
-        <ReportOverview
-          key={`${studentId}:${areaId}`}
-          report={report}
-          onPeriodChange={setPeriodId}
-        />
-        <ReportDetails
-          report={report}
-          areaId={areaId}
-          onSelectArea={showArea}
-          onSelectActivity={activityId =>
-            openScreen(ROUTES.activityAnalysis, { activityId })
-          }
-        />
+        <Columns>
+          <Column>
+            <ReportOverview
+              key={`${studentId}:${areaId}`}
+              report={report}
+              onPeriodChange={setPeriodId}
+            />
+          </Column>
+          <Column>
+            <ReportDetails
+              report={report}
+              areaId={areaId}
+              onSelectArea={showArea}
+              onSelectActivity={activityId =>
+                openScreen(ROUTES.activityAnalysis, { activityId })
+              }
+            />
+          </Column>
+        </Columns>
       </ReportContent>
     </AdultScreen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import Button from '../../../components/adult/Button';
+import Columns, { Column } from '../../../components/adult/Columns';
 import NoStudentsCard from '../../../components/adult/NoStudentsCard';
 import SectionHeading from '../../../components/adult/SectionHeading';
 import StudentChips from '../../../components/adult/StudentChips';
@@ -42,6 +43,16 @@ export default function AssignScreen({ navigation, route }) {
       date: isPast ? today : date,
     });
 
+  const splitIndex = Math.ceil(students.length / 2);
+  const renderPlan = student => (
+    <DailyPlanCard
+      key={student.id}
+      student={student}
+      plan={plan.filter(assignment => assignment.studentId === student.id)}
+      onAdd={isPast ? undefined : () => openForm([student.id])}
+    />
+  );
+
   if (allStudents.length === 0) {
     return (
       <AdultScreen title={t('assign.title')}>
@@ -51,6 +62,7 @@ export default function AssignScreen({ navigation, route }) {
   }
   return (
     <AdultScreen
+      isWide
       title={t('assign.title')}
       accessory={<SyncBadge />}
       footer={
@@ -80,14 +92,12 @@ export default function AssignScreen({ navigation, route }) {
           <CopyWeekButton studentIds={studentIds} date={date} today={today} />
         )}
       </SectionHeading>
-      {students.map(student => (
-        <DailyPlanCard
-          key={student.id}
-          student={student}
-          plan={plan.filter(assignment => assignment.studentId === student.id)}
-          onAdd={isPast ? undefined : () => openForm([student.id])}
-        />
-      ))}
+      <Columns>
+        <Column>{students.slice(0, splitIndex).map(renderPlan)}</Column>
+        {students.length > 1 && (
+          <Column>{students.slice(splitIndex).map(renderPlan)}</Column>
+        )}
+      </Columns>
     </AdultScreen>
   );
 }

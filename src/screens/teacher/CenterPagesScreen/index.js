@@ -6,7 +6,7 @@ import CenterWebView from '../../../components/adult/CenterWebView';
 export default function CenterPagesScreen() {
   const { t } = useTranslation();
   return (
-    <AdultScreen title={t('center.pagesTitle')} isScrollable={false}>
+    <AdultScreen isWide title={t('center.pagesTitle')} isScrollable={false}>
       <CenterWebView />
     </AdultScreen>
   );

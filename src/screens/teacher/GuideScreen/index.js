@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import AdultScreen from '../../../components/adult/AdultScreen';
+import BelowFold from '../../../components/adult/BelowFold';
 import Card from '../../../components/adult/Card';
+import Columns, { Column } from '../../../components/adult/Columns';
 import IconButton from '../../../components/adult/IconButton';
 import MissingActivityScreen from '../../../components/adult/MissingActivityScreen';
 import StepsCard from '../../../components/adult/StepsCard';
@@ -29,6 +31,7 @@ export default function GuideScreen({ navigation, route }) {
 
   return (
     <AdultScreen
+      isWide
       title={activity.title}
       subtitle={t('print.guide.subtitle', {
         area: getArea(activity.area).adultTitle,
@@ -42,17 +45,25 @@ export default function GuideScreen({ navigation, route }) {
       }
     >
       <GoalCard activity={activity} />
-      <StepsCard
-        title={t('print.guide.sections.levels')}
-        steps={activity.guide.levels}
-      />
-      <ScriptCard activity={activity} />
-      {['fading', 'followUp'].map(name => (
-        <Card key={name} title={t(`print.guide.sections.${name}`)}>
-          <Text size={15}>{activity.guide[name]}</Text>
-        </Card>
-      ))}
-      <GuideLinks activity={activity} studentId={studentId} />
+      <Columns>
+        <Column>
+          <StepsCard
+            title={t('print.guide.sections.levels')}
+            steps={activity.guide.levels}
+          />
+          <ScriptCard activity={activity} />
+        </Column>
+        <Column>
+          <BelowFold>
+            {['fading', 'followUp'].map(name => (
+              <Card key={name} title={t(`print.guide.sections.${name}`)}>
+                <Text size={15}>{activity.guide[name]}</Text>
+              </Card>
+            ))}
+            <GuideLinks activity={activity} studentId={studentId} />
+          </BelowFold>
+        </Column>
+      </Columns>
     </AdultScreen>
   );
 }

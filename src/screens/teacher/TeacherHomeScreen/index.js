@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import Button from '../../../components/adult/Button';
 import Card from '../../../components/adult/Card';
+import Columns, { Column } from '../../../components/adult/Columns';
 import DeviceLinks from '../../../components/adult/DeviceLinks';
 import DeviceNotices from '../../../components/adult/DeviceNotices';
 import GuideModeRow from '../../../components/adult/GuideModeRow';
@@ -33,70 +34,85 @@ export default function TeacherHomeScreen({ navigation }) {
 
   return (
     <AdultScreen
+      isWide
       title={t('teacher.title')}
       subtitle={dayjs(date).format(t('common.longDateFormat'))}
       accessory={<SyncBadge />}
     >
       <DeviceNotices />
-      <SessionBanner
-        session={session}
-        onPress={() =>
-          session ? openSession(session.studentId) : openPicker('session')
-        }
-      />
-      <ToolTiles />
-      {students.length > 0 ? (
-        <>
-          <Card isList>
-            <ListRow
-              leading={<Avatar student={activeStudent} size={40} />}
-              title={t('teacher.switchStudent')}
-              description={
-                activeStudent
-                  ? t('teacher.activeStudent', {
-                      student: activeStudent.displayLabel,
-                    })
-                  : t('teacher.noActiveStudent')
+      <Columns>
+        <Column>
+          <SessionBanner
+            session={session}
+            onPress={() =>
+              session ? openSession(session.studentId) : openPicker('session')
+            }
+          />
+          <ToolTiles />
+          {students.length > 0 && (
+            <Card isList>
+              <ListRow
+                leading={<Avatar student={activeStudent} size={40} />}
+                title={t('teacher.switchStudent')}
+                description={
+                  activeStudent
+                    ? t('teacher.activeStudent', {
+                        student: activeStudent.displayLabel,
+                      })
+                    : t('teacher.noActiveStudent')
+                }
+                onPress={() => openPicker('switch')}
+              />
+            </Card>
+          )}
+        </Column>
+        <Column>
+          {students.length > 0 ? (
+            <Card
+              isList
+              title={t('teacher.classTitle')}
+              action={
+                <Button
+                  isCompact
+                  variant="plain"
+                  label={t('teacher.manageStudents')}
+                  onPress={() => navigation.navigate(ROUTES.centerPages)}
+                />
               }
-              onPress={() => openPicker('switch')}
+            >
+              {students.map(student => (
+                <StudentSummaryRow
+                  key={student.id}
+                  student={student}
+                  onPress={() =>
+                    navigation.navigate(ROUTES.student, {
+                      studentId: student.id,
+                    })
+                  }
+                />
+              ))}
+            </Card>
+          ) : (
+            <NoStudentsCard />
+          )}
+        </Column>
+      </Columns>
+      <Columns>
+        <Column>
+          <Card isList title={t('teacher.toolsTitle')}>
+            <GuideModeRow />
+            <ListRow
+              icon="color-wand"
+              title={t('customActivity.listTitle')}
+              description={t('customActivity.listHint')}
+              onPress={() => navigation.navigate(ROUTES.customActivityList)}
             />
           </Card>
-          <Card
-            isList
-            title={t('teacher.classTitle')}
-            action={
-              <Button
-                isCompact
-                variant="plain"
-                label={t('teacher.manageStudents')}
-                onPress={() => navigation.navigate(ROUTES.centerPages)}
-              />
-            }
-          >
-            {students.map(student => (
-              <StudentSummaryRow
-                key={student.id}
-                student={student}
-                onPress={() =>
-                  navigation.navigate(ROUTES.student, { studentId: student.id })
-                }
-              />
-            ))}
-          </Card>
-        </>
-      ) : (
-        <NoStudentsCard />
-      )}
-      <Card isList title={t('teacher.toolsTitle')}>
-        <GuideModeRow />
-        <ListRow
-          icon="color-wand"
-          title={t('customActivity.listTitle')}
-          description={t('customActivity.listHint')}
-          onPress={() => navigation.navigate(ROUTES.customActivityList)}
-        />
-      </Card>
-      <DeviceLinks />
+        </Column>
+        <Column>
+          <DeviceLinks />
+        </Column>
+      </Columns>
     </AdultScreen>
   );
 }

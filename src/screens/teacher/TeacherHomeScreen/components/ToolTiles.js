@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Touchable from '../../../../components/adult/Touchable';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
 import { useTheme } from '../../../../hooks/useTheme';
 import { ROUTES } from '../../../../navigation/routeNames';
-import { ADULT_CONTENT_WIDTH, RADII } from '../../../../theme';
+import { RADII } from '../../../../theme';
 import CornerCircle from './CornerCircle';
 
 /** `id` is a key of both `ROUTES` and the `teacher.tiles` strings. */
@@ -21,8 +21,6 @@ export default function ToolTiles() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const isWide = useWindowDimensions().width >= ADULT_CONTENT_WIDTH;
-  const flexBasis = isWide ? '20%' : '40%';
   return (
     <View style={styles.grid}>
       {TILES.map(({ id, icon, color }) => (
@@ -30,7 +28,7 @@ export default function ToolTiles() {
           key={id}
           label={t(`teacher.tiles.${id}`)}
           onPress={() => navigation.navigate(ROUTES[id])}
-          style={[styles.tile, { flexBasis, backgroundColor: colors[color] }]}
+          style={[styles.tile, { backgroundColor: colors[color] }]}
         >
           <CornerCircle />
           <Icon name={icon} size={28} color="onPrimary" />
@@ -47,6 +45,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: -4 },
   tile: {
     flexGrow: 1,
+    flexBasis: '40%',
     gap: 10,
     padding: 16,
     borderRadius: RADII.large,
