@@ -27,13 +27,14 @@ export default function Stamp({ size, style }) {
         <Circle {...circle} r={47} fill={colors.card} strokeWidth={5} />
         <Circle {...circle} r={40.5} fill="none" strokeDasharray="1.5 3" />
       </Svg>
-      <Mascot size={size * (hasLabel ? 0.5 : 0.66)} />
+      <Mascot size={size * (hasLabel ? 0.46 : 0.66)} />
       {hasLabel && (
         <Text
           variant="childLabel"
-          size={size * 0.13}
+          size={size * 0.12}
           maxScale={1}
           color="stampText"
+          style={{ marginBottom: size * 0.07 }}
         >
           {t('common.stamp')}
         </Text>

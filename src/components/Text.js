@@ -3,10 +3,18 @@ import { getFittedFontSize } from '../domain/textFit';
 import { useTheme } from '../hooks/useTheme';
 import { TEXT_VARIANTS } from '../theme';
 
-/** Android breaks Korean between any two syllables unless U+2060 joins them. */
+/**
+ * Matches each character that needs U+2060 after it. Every platform breaks between a
+ * closing quote and its particle, and Android also between any two syllables.
+ */
+const JOINED_CHARACTER =
+  Platform.OS === 'android'
+    ? /[가-힣0-9A-Za-z%’](?=[가-힣])/g
+    : /’(?=[가-힣])/g;
+
 function keepWordsTogether(children) {
-  return Platform.OS === 'android' && typeof children === 'string'
-    ? children.replace(/([가-힣0-9A-Za-z%])(?=[가-힣])/g, '$1\u2060')
+  return typeof children === 'string'
+    ? children.replace(JOINED_CHARACTER, '$&\u2060')
     : children;
 }
 

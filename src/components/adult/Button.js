@@ -25,7 +25,7 @@ export default function Button({
   style,
   ...touchableProps
 }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const styles = useStyles(createStyles);
   const color = LABEL_COLORS[variant];
   return (
@@ -38,7 +38,9 @@ export default function Button({
     >
       {variant === 'primary' && <Gradient style={styles.gradient} />}
       {isBusy && <ActivityIndicator color={colors[color]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
+      {icon && !isBusy && (
+        <Icon name={icon} size={isLargeText ? 28 : 20} color={color} />
+      )}
       <Text
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={color}

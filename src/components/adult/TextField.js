@@ -71,6 +71,7 @@ const createStyles = ({ colors, textScale }) =>
       color: colors.text,
       fontFamily: FONTS.regular,
       fontSize: 16 * textScale,
+      outlineStyle: 'solid',
       outlineWidth: 0,
     },
     multiline: { minHeight: 132, maxHeight: 220, textAlignVertical: 'top' },

@@ -19,8 +19,8 @@ export default function ActivityGrid({ entries }) {
       focusIndex={entries.findIndex(entry => entry.isNext)}
       minCellWidth={isLargeText ? 280 : 150}
       minCellHeight={isLargeText ? 124 : 150}
-      maxCellWidth={isLargeText ? 560 : 340}
-      maxCellHeight={isLargeText ? 180 : 300}
+      maxCellWidth={isLargeText ? 560 : 400}
+      maxCellHeight={isLargeText ? 180 : 380}
       maxHeightRatio={1.36}
       isCentered
       style={styles.grid}

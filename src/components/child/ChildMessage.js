@@ -29,6 +29,7 @@ export default function ChildMessage({ pictureId, message, children }) {
           </View>
           <Text
             variant="childTitle"
+            size={Math.max(25, pictureSize * 0.18)}
             align="center"
             fitWidth={size.width}
             fitHeight={size.height * 0.35}

@@ -124,7 +124,7 @@ main.column {
 }
 .tabs a {
   display: grid;
-  flex: auto;
+  flex: 1 1 4.5rem;
   place-items: center;
   min-height: 44px;
   padding: 0 10px;

@@ -36,7 +36,7 @@ export default function FreePlay() {
           <AreaGrid
             gap={8}
             minCellWidth={isLargeText ? 150 : 76}
-            minCellHeight={isLargeText ? 96 : 72}
+            minCellHeight={isLargeText ? 96 : 84}
             maxHeightRatio={1.5}
             maxColumnCount={4}
           />
