@@ -1,14 +1,29 @@
 import { isPredicate } from './lexemes';
+import { PARTICLES } from './particles';
 
 const isNegation = ({ lexeme }) => Boolean(lexeme.negation);
 
-function canTakeAuxiliary({ predicates }, lexeme) {
-  const previous = predicates.at(-1);
+/** 삼촌, 만지다, 싫다 may report harm, which 삼촌을 만지기 싫어요 would reverse. */
+function isReactionToOthersAction({ leading, predicates }, lexeme) {
+  const verb = predicates.at(-1);
+  const actor = leading.find(other => other.lexeme.wordClass === 'person');
+  return (
+    lexeme.partOfSpeech === 'adjective' &&
+    !lexeme.isBound &&
+    (verb.actsOnPerson || verb.personParticle === PARTICLES.source) &&
+    actor !== undefined &&
+    !actor.lexeme.isSpeaker
+  );
+}
+
+function canTakeAuxiliary(clause, lexeme) {
+  const previous = clause.predicates.at(-1);
   return (
     Boolean(lexeme.auxiliary) &&
     previous.partOfSpeech === 'verb' &&
     !previous.isBound &&
-    previous !== lexeme
+    previous !== lexeme &&
+    !isReactionToOthersAction(clause, lexeme)
   );
 }
 

@@ -40,13 +40,18 @@ function isDeterminer(lexeme, following, head) {
   );
 }
 
+/** 엄마 is part of a location in 엄마 옆, but 나 is the subject in 밖에 가요 and 앞에 앉고 싶어요. */
+function isPartOfLocation(lexeme, next, { auxiliaryRoles }) {
+  const isOwnWish = lexeme.isSpeaker && auxiliaryRoles.includes('desire');
+  return Boolean(next?.isPosition) && !next.excludesPerson && !isOwnWish;
+}
+
 /** Returns the constituents of `clause` that can act or be acted on as a person, in tile order. */
 function listPeople(clause) {
   return clause.leading.filter(({ lexeme }, index) => {
     const following = clause.leading.slice(index + 1).map(next => next.lexeme);
-    // 엄마 in 엄마 옆 is part of a location.
     if (
-      following[0]?.isPosition ||
+      isPartOfLocation(lexeme, following[0], clause) ||
       isDeterminer(lexeme, following, clause.head)
     ) {
       return false;

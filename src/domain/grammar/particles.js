@@ -8,6 +8,7 @@ export const PARTICLES = {
   companion: '이랑/랑',
   instrument: '으로/로',
   recipient: '한테',
+  source: '한테서',
   actionLocation: '에서',
 };
 

@@ -119,8 +119,8 @@ export default {
       label: '위치',
       pictureId: 'location_above',
       words: defineNouns({ wordClass: 'location', isPosition: true }, [
-        ['location_outside', '밖'],
-        ['location_inside', '안쪽'],
+        ['location_outside', '밖', { excludesPerson: true }],
+        ['location_inside', '안쪽', { excludesPerson: true }],
         ['location_above', '위'],
         ['location_below', '아래'],
         ['location_front', '앞'],
