@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import {
   Easing,
+  useReducedMotion,
   useSharedValue,
   withDelay,
   withTiming,
@@ -15,7 +16,8 @@ export function useEntranceProgress({
   delayMs = 0,
   isAnimated = true,
 }) {
-  const progress = useSharedValue(isAnimated ? 0 : 1);
+  const isReducedMotion = useReducedMotion();
+  const progress = useSharedValue(isAnimated && !isReducedMotion ? 0 : 1);
   useEffect(() => {
     progress.set(
       withDelay(
