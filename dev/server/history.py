@@ -2,12 +2,20 @@
 
 from collections import defaultdict
 from datetime import date, datetime, timedelta
+from itertools import cycle
 from random import Random
 from uuid import UUID
 
 from app.schemas import format_timestamp
 from dev.server.learners import SESSION_NOTES, Learner
-from dev.server.records import Batch, build_plan, build_record, build_settings, get_local_time
+from dev.server.records import (
+    DEFAULT_PLAN,
+    Batch,
+    build_plan,
+    build_record,
+    build_settings,
+    get_local_time,
+)
 
 ITEMS_PER_RUN = 5
 RUNS_PER_DAY = 3
@@ -37,6 +45,7 @@ class HistorySimulator:
         self.random = Random(",".join(learner.activity_ids))
         self.settings = build_settings(student_id, learner.settings)
         self.batch: Batch = defaultdict(list, settings=[self.settings])
+        self.success_rate = learner.initial_success_rate
         self.levels = dict.fromkeys(learner.activity_ids, 1)
         self.results_since_level_change: dict[str, list[bool]] = defaultdict(list)
 
@@ -48,13 +57,24 @@ class HistorySimulator:
             is_absent = day_index // 7 in self.learner.absent_week_indexes
             if not is_absent and self.random.random() < attendance:
                 gain = self.learner.weekly_gain * day_index / 7
-                self.simulate_day(day, self.learner.initial_success_rate + gain)
+                self.success_rate = self.learner.initial_success_rate + gain
+                self.simulate_day(day)
+        self.simulate_free_play(today)
         return self.batch
+
+    def simulate_free_play(self, today: date) -> None:
+        """Add unassigned runs after midnight, so that a chart also has a point on a Monday."""
+        learner = self.learner
+        planned_ids = {*learner.activity_ids[:RUNS_PER_DAY], *dict(DEFAULT_PLAN)}
+        unplanned_ids = [item for item in learner.activity_ids if item not in planned_ids]
+        for index, activity_id in zip(range(RUNS_PER_DAY), cycle(unplanned_ids)):
+            started_at = get_local_time(today, 0) + index * RUN_INTERVAL
+            self.simulate_run(activity_id, started_at, "solo")
 
     def add_record(self, type_name: str, record_id: str, updated_at: datetime, **fields) -> None:
         self.batch[type_name].append(build_record(self.student_id, record_id, updated_at, **fields))
 
-    def simulate_day(self, day: date, success_rate: float) -> None:
+    def simulate_day(self, day: date) -> None:
         has_session = day.weekday() in SESSION_WEEKDAYS
         started_at = get_local_time(day, 10 if has_session else 17)
         session_id = self.add_session(day, started_at) if has_session else None
@@ -63,7 +83,15 @@ class HistorySimulator:
         plan = [(activity_id, not has_session) for activity_id in activity_ids]
         for index, assignment in enumerate(build_plan(self.student_id, day, plan)):
             run_started_at = started_at + index * RUN_INTERVAL
-            self.simulate_run(assignment, run_started_at, session_id, support_mode, success_rate)
+            ended_at = self.simulate_run(
+                assignment["activityId"],
+                run_started_at,
+                support_mode,
+                assignment["id"],
+                session_id,
+            )
+            stamp = {"status": "done", "stampedAt": format_timestamp(ended_at)}
+            self.batch["assignments"].append(assignment | stamp)
 
     def add_session(self, day: date, started_at: datetime) -> str:
         session_id = f"session:{day}:{self.student_id}"
@@ -98,20 +126,24 @@ class HistorySimulator:
 
     def simulate_run(
         self,
-        assignment: dict,
+        activity_id: str,
         started_at: datetime,
-        session_id: str | None,
         support_mode: str,
-        success_rate: float,
-    ) -> None:
-        activity_id = assignment["activityId"]
-        run_id = f"run:{assignment['date']}:{activity_id}"
+        assignment_id: str | None = None,
+        session_id: str | None = None,
+    ) -> datetime:
+        """Add a run and its trials, and return the time at which it ended."""
+        run_id = f"run:{started_at:%Y-%m-%dT%H:%M}:{activity_id}"
         level = self.update_level(activity_id, started_at)
-        run_fields = {"activityId": activity_id, "sessionId": session_id, "level": level}
+        run_fields = {
+            "activityId": activity_id,
+            "sessionId": session_id,
+            "level": level,
+        }
         adult_bonus = 0 if support_mode == "solo" else 0.06
         for item_index in range(ITEMS_PER_RUN):
             at = started_at + (item_index + 1) * ITEM_DURATION
-            answer = self.simulate_answer(success_rate + adult_bonus - 0.08 * (level - 1))
+            answer = self.simulate_answer(self.success_rate + adult_bonus - 0.08 * (level - 1))
             self.results_since_level_change[activity_id].append(answer["outcome"] == "independent")
             self.add_record(
                 "trials",
@@ -129,7 +161,7 @@ class HistorySimulator:
             "activityRuns",
             run_id,
             ended_at,
-            assignmentId=assignment["id"],
+            assignmentId=assignment_id,
             randomSeed=self.random.randrange(2**31),
             startedAt=started_at,
             endedAt=ended_at,
@@ -137,8 +169,7 @@ class HistorySimulator:
             speechObservations=[],
             **run_fields,
         )
-        stamp = {"status": "done", "stampedAt": format_timestamp(ended_at)}
-        self.batch["assignments"].append(assignment | stamp)
+        return ended_at
 
     def select_first_index(self, correct_index: int, success_rate: float) -> int | None:
         """Return the first selected position, or None if the child selects nothing."""
