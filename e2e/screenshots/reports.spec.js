@@ -93,11 +93,26 @@ test('analysis with no trials', async ({
     ],
   });
   await device
-    .getButton(/2번 놀이/)
+    .getButton(/2번 했어요/)
     .first()
     .tap();
   await expect(device.page.getByText('어른이 들은 말소리')).toBeVisible();
   await captureScreen(device, 'analysis-open-ended');
+});
+
+test('analysis while history arrives', async ({
+  device,
+  center,
+  captureScreen,
+}) => {
+  // History requests stay unanswered.
+  await device.page.route(/\/sync\?.*scope=history/, () => {});
+  await openHomeWithStudent(device, center);
+  await device.getButton('학습 분석').tap();
+  await expect(
+    device.page.getByText(/^지난 기록을 받아 오는 중/),
+  ).toBeVisible();
+  await captureScreen(device, 'analysis-arriving');
 });
 
 test('guardian report', async ({ device, createCenter, captureScreen }) => {

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { createActivityRecords } from '../../src/domain/customActivities';
 import { createFakeServer } from '../fakes/server';
+import { typeText } from '../support/mediaScreens';
 import {
   createAssignmentChange,
   createSessionChange,
@@ -16,8 +17,6 @@ import {
 
 const getDate = dayOffset => dayjs().add(dayOffset, 'day').format('YYYY-MM-DD');
 const findButton = name => screen.findByRole('button', { name });
-const typeText = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 const createAssignment = (studentId, fields) =>
   createAssignmentChange(studentId, {
@@ -34,10 +33,10 @@ async function renderTeacherHome(createChanges = () => []) {
   createChanges(student.id, teacher.id).forEach(({ type, record }) =>
     server.addRecord(type, record),
   );
-  const { device } = await renderApp({ server, account: teacher });
+  const { device, services } = await renderApp({ server, account: teacher });
   await act(async () => device.network.setConnected(false));
   await openAdultArea();
-  return student.profile.displayLabel;
+  return { displayLabel: student.profile.displayLabel, services };
 }
 
 it('offers to link students when the teacher has none', async () => {
@@ -60,11 +59,22 @@ it("shows a student's progress and side bias on Teacher Home", async () => {
 });
 
 it('starts a session with guide mode on', async () => {
-  const displayLabel = await renderTeacherHome();
+  const { displayLabel } = await renderTeacherHome();
   await pressControl('수업 시작');
   await pressControl(displayLabel);
   expect(await findButton('수업 끝내기')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: '가이드 모드' })).toBeChecked();
+});
+
+it('shows the date of a session that was left open on an earlier day', async () => {
+  const { displayLabel, services } = await renderTeacherHome();
+  const yesterday = dayjs().subtract(1, 'day');
+  jest.spyOn(services.clock, 'now').mockReturnValue(yesterday.valueOf());
+  await pressControl('수업 시작');
+  await pressControl(displayLabel);
+  expect(
+    await findText(new RegExp(`수업 중 · ${yesterday.format('M월 D일')}`)),
+  ).toBeOnTheScreen();
 });
 
 async function openPastSession(fields) {

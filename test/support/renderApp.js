@@ -4,7 +4,7 @@ import {
   renderAsync,
   screen,
 } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 import App from '../../App';
 import * as servicesModule from '../../src/services';
 import { createFakeDevice } from '../fakes';
@@ -28,6 +28,11 @@ View.prototype.getBoundingClientRect = () => ({
   width: 358,
   height: 560,
 });
+
+// On Android a toast's spring runs on JavaScript timers, which would update it outside `act`.
+jest.spyOn(Animated, 'spring').mockImplementation((value, { toValue }) => ({
+  start: () => value.setValue(toValue),
+}));
 
 const createServices = jest.spyOn(servicesModule, 'createServices');
 

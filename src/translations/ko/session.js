@@ -1,6 +1,7 @@
 export default {
   title: '{{student}} 수업',
   timeFormat: 'A h:mm',
+  dateTimeFormat: 'M월 D일 A h:mm',
   running: '수업 중 · {{time}}에 시작',
   duration: '{{time}}부터 {{count}}분',
   unfinished: '{{time}}에 시작 · 끝내지 않은 수업',

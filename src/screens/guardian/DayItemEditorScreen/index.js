@@ -13,7 +13,9 @@ import {
   MAX_LABEL_LENGTH,
   MAX_SPOKEN_TEXT_LENGTH,
 } from '../../../config/limits';
+import { isMediaRef } from '../../../domain/mediaRefs';
 import { getNextOrder, listSiblings } from '../../../domain/scheduleItems';
+import { useConsentWithdrawal } from '../../../hooks/useConsentWithdrawal';
 import { useServices } from '../../../hooks/useServices';
 import { useStudent } from '../../../hooks/useStudent';
 import { ROUTES } from '../../../navigation/routeNames';
@@ -47,6 +49,10 @@ export default function DayItemEditorScreen({ navigation, route }) {
   const label = item.label.trim();
   const changeFields = fields =>
     setChanges(current => ({ ...current, ...fields }));
+
+  useConsentWithdrawal(studentId, () => {
+    if (isMediaRef(item.imageRef)) changeFields({ imageRef: null });
+  });
 
   function saveItem() {
     setSubmitted(true);

@@ -58,10 +58,12 @@ export default function SessionActivities({ session, isActive }) {
       </Card>
     );
   }
+  // On a new device the query queues behind a history page. An open session's hint is true meanwhile.
+  const isLoading = runs.status === 'loading';
   const emptyKey = isActive ? 'noActivities' : 'noPastActivities';
   return (
     <Card title={title}>
-      {runs.status === 'loading' ? (
+      {isLoading && !isActive ? (
         <SkeletonRows rowCount={1} />
       ) : (
         <Text size={14} color="textSecondary">

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import Gradient from '../../../../components/Gradient';
 import Text from '../../../../components/Text';
 import { formatElapsedTime } from '../../../../domain/sessions';
 import { useServices } from '../../../../hooks/useServices';
+import { useSessionStart } from '../../../../hooks/useSessionStart';
 import { RADII } from '../../../../theme';
 
 const TICK_INTERVAL_MS = 250;
@@ -14,6 +14,7 @@ const TICK_INTERVAL_MS = 250;
 /** The time since `startedAt`, which is stored, so the clock also runs while the app is closed. */
 export default function SessionClock({ student, startedAt }) {
   const { t } = useTranslation();
+  const startTime = useSessionStart(startedAt);
   const { clock } = useServices();
   const [elapsedTime, setElapsedTime] = useState(() =>
     formatElapsedTime(startedAt, clock.now()),
@@ -31,9 +32,7 @@ export default function SessionClock({ student, startedAt }) {
     <Gradient style={styles.card}>
       <View style={styles.texts}>
         <Text size={14} color="onPrimary" maxScale={1.5}>
-          {t('session.running', {
-            time: dayjs(startedAt).format(t('session.timeFormat')),
-          })}
+          {t('session.running', { time: startTime })}
         </Text>
         <Text
           role="timer"

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Touchable from '../../../../components/adult/Touchable';
@@ -6,6 +5,7 @@ import Avatar from '../../../../components/Avatar';
 import Gradient from '../../../../components/Gradient';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
+import { useSessionStart } from '../../../../hooks/useSessionStart';
 import { useStudent } from '../../../../hooks/useStudent';
 import { useStyles } from '../../../../hooks/useTheme';
 import { RADII } from '../../../../theme';
@@ -14,6 +14,7 @@ import CornerCircle from './CornerCircle';
 /** Starts a session, or continues `session` when one is open. */
 export default function SessionBanner({ session, onPress }) {
   const { t } = useTranslation();
+  const startTime = useSessionStart(session?.startedAt);
   const styles = useStyles(createStyles);
   const student = useStudent(session?.studentId);
   const title = t(student ? 'teacher.continueSession' : 'teacher.startSession');
@@ -29,9 +30,7 @@ export default function SessionBanner({ session, onPress }) {
             {student
               ? t('teacher.continueSessionHint', {
                   student: student.displayLabel,
-                  time: dayjs(session.startedAt).format(
-                    t('session.timeFormat'),
-                  ),
+                  time: startTime,
                 })
               : t('teacher.startSessionHint')}
           </Text>
