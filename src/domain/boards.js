@@ -7,7 +7,7 @@ import { createCustomLexeme, getDisplayForm } from './grammar';
 
 export const CUSTOM_SUBCATEGORY_ID = 'custom';
 
-export const getQuickTileId = index => `quick:${index}`;
+const getQuickTileId = index => `quick:${index}`;
 export const getWordTileId = lexemeId => `word:${lexemeId}`;
 
 export const indexById = records =>

@@ -1,5 +1,5 @@
-export const MIN_LEVEL = 1;
-export const MAX_LEVEL = 5;
+const MIN_LEVEL = 1;
+const MAX_LEVEL = 5;
 export const WINDOW_SIZE = 10;
 
 const LEVEL_UP_RATE = 0.8;

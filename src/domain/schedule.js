@@ -4,7 +4,7 @@ import { listVisibleItems } from './scheduleItems';
  * The Now/Next pair that an adult set for `date`, or an empty list. Both items share a
  * `parentId`; when two devices each set a pair, the newer one applies.
  */
-export function getAdultPair(items, date) {
+function getAdultPair(items, date) {
   const candidates = items.filter(
     item => item.kind === 'nowNext' && item.date === date,
   );

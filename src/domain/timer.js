@@ -3,9 +3,9 @@
  * `remainingMs` while it is paused and `endedAtMs` once it has ended. The deadline, not a
  * count of ticks, gives the remaining time, so suspension and restart lose nothing.
  */
-export const MINUTE_MS = 60_000;
-export const MIN_TIMER_MINUTES = 1;
-export const MAX_TIMER_MINUTES = 60;
+const MINUTE_MS = 60_000;
+const MIN_TIMER_MINUTES = 1;
+const MAX_TIMER_MINUTES = 60;
 
 const MAX_DURATION_MS = MAX_TIMER_MINUTES * MINUTE_MS;
 /** A deadline that passed longer ago than this is not announced. */

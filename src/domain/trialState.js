@@ -66,7 +66,7 @@ export function isRecallItem(item) {
   return typeof item.recallDelayMs === 'number';
 }
 
-export function areChoicesFaceDown({ phase }) {
+function areChoicesFaceDown({ phase }) {
   return phase === Phase.MEMORIZE || phase === Phase.DELAY;
 }
 

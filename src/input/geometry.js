@@ -7,14 +7,6 @@ export function containsPoint(rect, point, margin = 0) {
   );
 }
 
-export function getBoundingRect(rects) {
-  const x = Math.min(...rects.map(rect => rect.x));
-  const y = Math.min(...rects.map(rect => rect.y));
-  const right = Math.max(...rects.map(rect => rect.x + rect.width));
-  const bottom = Math.max(...rects.map(rect => rect.y + rect.height));
-  return { x, y, width: right - x, height: bottom - y };
-}
-
 const getCenterY = rect => rect.y + rect.height / 2;
 
 /** Splits `[{rect}]` into rows from top to bottom, each from left to right. */

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { MAX_RECORDING_SECONDS } from '../../src/screens/guardian/TileEditorScreen/hooks/useVoiceRecording';
+import { startFakeClock } from '../support/fakeClock';
 import { VOICE_CLIP } from '../support/mediaFixtures';
 import {
   listMediaFiles,
@@ -28,8 +29,6 @@ async function renderWordTab(options) {
   await pressControl('낱말', 'radio');
   return app;
 }
-
-afterEach(() => jest.useRealTimers());
 
 describe('quick-talk tiles', () => {
   it('cannot hide an urgent message', async () => {
@@ -179,9 +178,7 @@ describe('personal media', () => {
 
   it('ends a recording at the time limit', async () => {
     const { device } = await renderTileEditor('물');
-    jest.useFakeTimers({
-      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-    });
+    startFakeClock();
     await pressControl('녹음하기');
     await act(() =>
       jest.advanceTimersByTimeAsync(MAX_RECORDING_SECONDS * 1000),
