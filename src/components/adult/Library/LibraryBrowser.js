@@ -16,7 +16,6 @@ import SearchField from './SearchField';
 
 const GAP = 8;
 const MIN_TILE_WIDTH = 72;
-const MIN_TABLET_SIZE = 600;
 
 /** Splits each section into rows of `columnCount` entries. Its first row carries its label. */
 function createRows(sections, columnCount) {
@@ -45,8 +44,7 @@ export default function LibraryBrowser({
   const { t } = useTranslation();
   const { textScale } = useTheme();
   const [size, layoutProps] = useLayoutSize();
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const isTablet = Math.min(windowWidth, windowHeight) >= MIN_TABLET_SIZE;
+  const { width: windowWidth } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const [categoryId, setCategoryId] = useState(null);
   const category =
@@ -114,7 +112,6 @@ export default function LibraryBrowser({
         <CategoryChips
           categories={categories}
           value={category.id}
-          isWrapped={isTablet}
           onChange={setCategoryId}
         />
       )}

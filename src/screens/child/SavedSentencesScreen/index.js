@@ -70,7 +70,8 @@ export default function SavedSentencesScreen() {
           minCellWidth={300}
           minCellHeight={116}
           maxCellWidth={560}
-          maxCellHeight={132}
+          maxCellHeight={200}
+          maxHeightRatio={0.36}
           style={styles.grid}
         />
       ) : (

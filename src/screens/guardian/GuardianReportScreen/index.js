@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import Card from '../../../components/adult/Card';
 import ChipRow from '../../../components/adult/ChipRow';
+import Columns, { Column } from '../../../components/adult/Columns';
 import EmptyState from '../../../components/adult/EmptyState';
 import IconButton from '../../../components/adult/IconButton';
 import ReportContent from '../../../components/reports/ReportContent';
@@ -34,6 +35,7 @@ export default function GuardianReportScreen({ navigation, route }) {
 
   return (
     <AdultScreen
+      isWide
       title={t('reports.guardian.title')}
       accessory={
         hasRuns && (
@@ -56,12 +58,16 @@ export default function GuardianReportScreen({ navigation, route }) {
       />
       <ReportContent {...state}>
         {hasRuns ? (
-          <>
-            <ParticipationCard student={student} report={report} />
-            {report.counts.total > 0 && <IndependenceCard report={report} />}
-            <SideBiasNotice report={report} />
-            <ActivityHighlights report={report} />
-          </>
+          <Columns>
+            <Column>
+              <ParticipationCard student={student} report={report} />
+              {report.counts.total > 0 && <IndependenceCard report={report} />}
+              <SideBiasNotice report={report} />
+            </Column>
+            <Column>
+              <ActivityHighlights report={report} />
+            </Column>
+          </Columns>
         ) : (
           <Card>
             <EmptyState

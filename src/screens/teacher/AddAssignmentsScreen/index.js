@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 import AdultScreen from '../../../components/adult/AdultScreen';
 import Button from '../../../components/adult/Button';
+import Columns, { Column } from '../../../components/adult/Columns';
 import DiscardGuard from '../../../components/adult/DiscardGuard';
 import SectionHeading from '../../../components/adult/SectionHeading';
 import StudentCheckboxes from '../../../components/adult/StudentCheckboxes';
@@ -51,6 +52,7 @@ export default function AddAssignmentsScreen({ route }) {
 
   return (
     <AdultScreen
+      isWide
       title={t('assign.add')}
       footer={
         <>
@@ -74,14 +76,24 @@ export default function AddAssignmentsScreen({ route }) {
         </>
       }
     >
-      <SectionHeading title={t('assign.studentsTitle')} />
-      <StudentCheckboxes value={studentIds} onChange={setStudentIds} />
-      <DatePicker studentIds={studentIds} value={dates} onChange={setDates} />
-      <ActivityPicker
-        studentIds={studentIds}
-        value={items}
-        onChange={setItems}
-      />
+      <Columns>
+        <Column>
+          <SectionHeading title={t('assign.studentsTitle')} />
+          <StudentCheckboxes value={studentIds} onChange={setStudentIds} />
+          <DatePicker
+            studentIds={studentIds}
+            value={dates}
+            onChange={setDates}
+          />
+        </Column>
+        <Column>
+          <ActivityPicker
+            studentIds={studentIds}
+            value={items}
+            onChange={setItems}
+          />
+        </Column>
+      </Columns>
       <DiscardGuard hasChanges={items.length > 0} />
     </AdultScreen>
   );
