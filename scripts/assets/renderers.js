@@ -1,6 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const sharp = require('sharp');
+const REPLACEMENT_DRAWINGS = require('../drawings/replacements');
 const { FLUENT_DIRECTORY, OPENMOJI_DIRECTORY } = require('./paths');
 
 const EMOJI_SIZE = 256;
@@ -75,10 +76,17 @@ function renderDrawing({ id, value }) {
     .toBuffer();
 }
 
+function renderLineStyle(definition) {
+  const replacement = REPLACEMENT_DRAWINGS[definition.id];
+  return replacement
+    ? renderDrawing({ ...definition, value: replacement })
+    : renderOpenMoji(definition);
+}
+
 /** One entry per generated subdirectory of the picture directory. */
 const PICTURE_SETS = [
   { name: 'realistic', kind: 'emoji', render: readFluentEmoji },
-  { name: 'drawing', kind: 'emoji', render: renderOpenMoji },
+  { name: 'drawing', kind: 'emoji', render: renderLineStyle },
   { name: 'original', kind: 'drawing', render: renderDrawing },
 ];
 

@@ -90,11 +90,7 @@ const PARTS = {
     ],
     spot: [36, 42, 7.5],
   },
-  shoulder: {
-    drawBase: face => drawBust({ face }),
-    spot: [48, 45, 8],
-    painPose: { leftArm: '19,61 39,53 flat' },
-  },
+  shoulder: { drawBase: face => drawBust({ face }), spot: [48, 45, 8] },
   chest: { drawBase: face => drawBust({ face }), spot: [36, 51, 9] },
   belly: {
     drawBase: face => [
@@ -130,6 +126,21 @@ const PARTS = {
     painSpot: [44, 55],
   },
 };
+
+/** The ids of BODY_PARTS in src/content/routines. */
+const PAIN_PART_NAMES = [
+  'head',
+  'eye',
+  'ear',
+  'tooth',
+  'neck',
+  'chest',
+  'belly',
+  'arm',
+  'hand',
+  'leg',
+  'foot',
+];
 
 function createPartPicture({
   drawBase,
@@ -169,9 +180,15 @@ module.exports = {
     }),
   ),
   ...Object.fromEntries(
-    Object.entries(PARTS).flatMap(([name, part]) => [
-      [`body_${name}`, createPartPicture(part)],
-      [`pain_${name}`, createPainPicture(part)],
+    Object.entries(PARTS).map(([name, part]) => [
+      `body_${name}`,
+      createPartPicture(part),
+    ]),
+  ),
+  ...Object.fromEntries(
+    PAIN_PART_NAMES.map(name => [
+      `pain_${name}`,
+      createPainPicture(PARTS[name]),
     ]),
   ),
 };

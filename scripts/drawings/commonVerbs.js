@@ -133,6 +133,6 @@ module.exports = Object.fromEntries(
   Object.entries(ACTIONS).flatMap(([verb, drawAction]) => [
     [`verb_${verb}`, createSvg(drawAction('boy'))],
     [`verb_${verb}_girl`, createSvg(drawAction('girl'))],
-    [`verb_${verb}_father`, createSvg(drawAction('father'))],
+    [`verb_${verb}_grandmother`, createSvg(drawAction('grandmother'))],
   ]),
 );

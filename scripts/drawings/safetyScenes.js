@@ -123,8 +123,9 @@ const SCENES = {
     drawLine('M26 44V50M46 44V50', COLORS.white, 3),
   ],
   scene_handrail: [
-    drawTube('M57 4V68', COLORS.yellow, 4),
-    drawTube('M42 4H69', COLORS.yellow, 3),
+    drawRect(3, 9, 45, 30, COLORS.paleBlue, 4),
+    drawTube('M2 3H70', COLORS.gray, 2.6, 'butt'),
+    drawTube('M57 4V70', COLORS.yellow, 4, 'butt'),
     drawBust({
       x: 26,
       turn: 1,
@@ -139,6 +140,26 @@ const SCENES = {
       rightArm: '56,54 43,37 flat -150',
       held: drawRect(25, 28.5, 22, 13, COLORS.white, 4),
     }),
+  ],
+  scene_shout_fire: [
+    drawBust({
+      x: 24,
+      face: 'shouting',
+      leftArm: '5,54 14,36 flat -70',
+      rightArm: '43,54 34,36 flat -110',
+    }),
+    drawCircle(56, 18, 15, COLORS.white),
+    drawPath('M46 29L42 36L52 32.5', COLORS.white),
+    drawEmoji('🔥', 56, 18, 28),
+  ],
+  scene_burning_pot: [
+    drawEmoji('☁️', 14, 12, 28),
+    drawEmoji('☁️', 59, 14, 28),
+    drawEmoji('🔥', 36, 25, 50),
+    drawTube('M12 42H60', COLORS.night, 2.6),
+    drawRect(18, 38, 36, 18, COLORS.gray, 3),
+    drawRect(6, 58, 60, 11, COLORS.darkGray, 2),
+    [16, 36, 56].map(x => drawCircle(x, 63.5, 2.5, COLORS.white)),
   ],
   scene_tell_adult: [
     mirrorLayers(

@@ -3,9 +3,9 @@ import {
   formatCount,
   formatNativeNumeral,
 } from '../../domain/grammar';
+import { RUN_ITEM_COUNT } from '../../domain/runs';
 import { createDottedNumeralVisual, listRange } from '../visuals';
 import { parseLexemes } from './concepts';
-import { ITEMS_PER_RUN } from './generateItems';
 import {
   createChoices,
   createOption,
@@ -15,7 +15,7 @@ import {
 
 /** Each picture shows exactly one compact object, in every style except `photo`. */
 export const COUNTABLE_OBJECTS = parseLexemes(`
-  apple strawberry tangerine tomato cookie doughnut soccer_ball balloon star gift
+  apple strawberry tangerine tomato cookie doughnut soccer_ball star gift
   chick rabbit pig fish penguin ladybug butterfly duck`);
 
 /**
@@ -62,7 +62,7 @@ export function createCountChoices(count, counter, range, context) {
 /** Returns one `[object, count]` per item of a run, with different objects and counts spread over `range`. */
 export function dealCountedObjects(range, random) {
   return dealVariants(
-    random.pickMany(COUNTABLE_OBJECTS, ITEMS_PER_RUN),
+    random.pickMany(COUNTABLE_OBJECTS, RUN_ITEM_COUNT),
     listRange(...range),
     random,
   );

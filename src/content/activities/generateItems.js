@@ -1,8 +1,7 @@
 import { createRandom } from '../../domain/random';
+import { RUN_ITEM_COUNT } from '../../domain/runs';
 import { hasPhoto, isOriginalDrawing } from '../pictures';
 import { listPictureIds } from '../visuals';
-
-export const ITEMS_PER_RUN = 5;
 
 /** Photo questions fill a run only in proportion to their number, so that a few do not recur in every run. */
 const PHOTO_QUESTIONS_PER_ITEM = 2;
@@ -17,10 +16,11 @@ function listOptionPictureIds(options) {
 
 /** Returns `question` with photographed distractors only, or null when it cannot be shown in photos. */
 function restrictToPhotos(question, choiceCount) {
-  const { sample, answer } = question;
+  const { sample, answer, isSampleContext } = question;
   if (
     listOptionPictureIds([answer]).length === 0 ||
-    ![sample, answer.visual].every(hasOnlyPhotos)
+    !hasOnlyPhotos(answer.visual) ||
+    !(isSampleContext || hasOnlyPhotos(sample))
   ) {
     return null;
   }
@@ -42,7 +42,7 @@ function selectQuestionsPreferringPhotos(level, targets, context) {
     (photoQuestion ? photoQuestions : otherQuestions).push(
       photoQuestion ?? question,
     );
-    if (photoQuestions.length === ITEMS_PER_RUN * PHOTO_QUESTIONS_PER_ITEM) {
+    if (photoQuestions.length === RUN_ITEM_COUNT * PHOTO_QUESTIONS_PER_ITEM) {
       break;
     }
   }
@@ -55,8 +55,8 @@ function selectQuestionsPreferringPhotos(level, targets, context) {
     ...photoQuestions.slice(preferredCount),
   ];
   return context.random.dealMany(
-    questions.slice(0, ITEMS_PER_RUN),
-    ITEMS_PER_RUN,
+    questions.slice(0, RUN_ITEM_COUNT),
+    RUN_ITEM_COUNT,
   );
 }
 
@@ -66,7 +66,7 @@ function selectQuestions(level, context) {
     return selectQuestionsPreferringPhotos(level, targets, context);
   }
   return context.random
-    .dealMany(targets, ITEMS_PER_RUN)
+    .dealMany(targets, RUN_ITEM_COUNT)
     .map(target => level.createQuestion(target, context));
 }
 
@@ -86,7 +86,7 @@ function hasTripleRepeat(values) {
 /** Uses every index equally often, within one, and never three times in a row. */
 function createCorrectIndexes(choiceCount, random) {
   const indexes = Array.from({ length: choiceCount }, (_, index) => index);
-  let correctIndexes = random.dealMany(indexes, ITEMS_PER_RUN);
+  let correctIndexes = random.dealMany(indexes, RUN_ITEM_COUNT);
   do {
     correctIndexes = random.shuffle(correctIndexes);
   } while (hasTripleRepeat(correctIndexes));

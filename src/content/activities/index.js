@@ -8,7 +8,7 @@ import speech from './speech';
 import visual from './visual';
 
 export { createCustomActivity } from './customActivity';
-export { generateItems, ITEMS_PER_RUN } from './generateItems';
+export { generateItems } from './generateItems';
 
 export const ACTIVITIES = [
   ...visual,

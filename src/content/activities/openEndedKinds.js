@@ -4,9 +4,10 @@
  */
 import { createPlayState, listVisibleOptions } from '../../domain/play';
 import { createRandom } from '../../domain/random';
+import { RUN_ITEM_COUNT } from '../../domain/runs';
 import { hasPhoto } from '../pictures';
 import { listPictureIds } from '../visuals';
-import { ITEMS_PER_RUN, resolveIllustrationStyle } from './generateItems';
+import { resolveIllustrationStyle } from './generateItems';
 import { createImitationTurn } from './imitationTurn';
 
 const MIN_OPTION_COUNT = 5;
@@ -75,7 +76,7 @@ function createItems(level, { random, ...settings }) {
     ...settings,
     randomSeed: random.nextInteger(0, MAX_SEED),
   });
-  return Array.from({ length: ITEMS_PER_RUN }, (_, itemIndex) => {
+  return Array.from({ length: RUN_ITEM_COUNT }, (_, itemIndex) => {
     const state = createPlayState(play, itemIndex);
     return {
       key: String(itemIndex),

@@ -43,7 +43,7 @@ const SETTINGS = listPairs(
 
 const generateRuns = activity =>
   SETTINGS.map(settings => ({
-    settings,
+    settings: { ...settings, kind: activity.kind },
     items: generateItems(activity, settings),
   }));
 

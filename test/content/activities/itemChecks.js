@@ -43,10 +43,14 @@ export function findAnswerDefects(item) {
     .map(choice => `distractor ${choice.id} has the answer's label`);
 }
 
-export function findStyleDefects(item, { imageStyle }) {
+export function findStyleDefects(item, { imageStyle, kind }) {
   const pictureIds = listChoicePictureIds(item);
   if (item.imageStyle === 'photo') {
-    return imageStyle === 'photo' && listItemPictureIds(item).every(hasPhoto)
+    // A sample that the child compares with the choices must be a photo too.
+    const comparedIds = ['match', 'recall'].includes(kind)
+      ? listItemPictureIds(item)
+      : pictureIds;
+    return imageStyle === 'photo' && comparedIds.every(hasPhoto)
       ? []
       : ['photo style with an illustration'];
   }

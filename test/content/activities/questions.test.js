@@ -122,6 +122,18 @@ test('continues an alternating pattern with its last but one picture', () => {
   );
 });
 
+test('never offers the elevator as the way out of a fire', () => {
+  const fireItems = generateMany('daily-sign', {
+    level: 3,
+    choiceCount: 5,
+  }).filter(item => getAnswer(item).id === 'exit');
+
+  expect(fireItems).not.toEqual([]);
+  expect(
+    fireItems.flatMap(item => item.choices.map(({ id }) => id)),
+  ).not.toContain('elevator');
+});
+
 test('gives help for a target word without the background sound', () => {
   const [item] = generateMany('auditory-target-word', { level: 4 });
 

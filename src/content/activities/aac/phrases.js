@@ -4,7 +4,7 @@ import { createPictureOption } from '../playOptions';
 /** For each message, those that cannot mean the same thing in a situation that calls for it. */
 const UNRELATED_PHRASE_IDS = {
   help: ['hello', 'like', 'finished', 'eat', 'toilet'],
-  stop: ['more', 'hello', 'thanks', 'water', 'toilet'],
+  stop: ['more', 'hello', 'thanks', 'eat', 'toilet'],
   toilet: ['eat', 'hello', 'water', 'thanks', 'like'],
   hurt: ['like', 'hello', 'more', 'eat', 'toilet'],
   yes: ['no', 'hurt', 'toilet', 'stop', 'hello'],
@@ -13,7 +13,7 @@ const UNRELATED_PHRASE_IDS = {
   dislike: ['like', 'more', 'hello', 'thanks', 'toilet'],
   give: ['finished', 'toilet', 'hurt', 'hello', 'stop'],
   more: ['stop', 'finished', 'toilet', 'hurt', 'hello'],
-  finished: ['help', 'hello', 'hurt', 'toilet', 'water'],
+  finished: ['help', 'eat', 'hurt', 'toilet', 'water'],
   rest: ['more', 'hello', 'eat', 'thanks', 'toilet'],
   me: ['toilet', 'hurt', 'water', 'dislike', 'finished'],
   this: ['toilet', 'hurt', 'hello', 'rest', 'stop'],
@@ -23,7 +23,7 @@ const UNRELATED_PHRASE_IDS = {
   eat: ['toilet', 'hello', 'finished', 'rest', 'stop'],
   what: ['toilet', 'water', 'finished', 'hurt', 'rest'],
   not_know: ['hello', 'thanks', 'water', 'toilet', 'eat'],
-  hello: ['hurt', 'toilet', 'water', 'stop', 'finished'],
+  hello: ['hurt', 'toilet', 'water', 'stop', 'rest'],
   thanks: ['hurt', 'dislike', 'toilet', 'stop', 'help'],
   wait: ['finished', 'hello', 'water', 'eat', 'hurt'],
   different: ['more', 'hello', 'toilet', 'hurt', 'thanks'],

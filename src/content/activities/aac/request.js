@@ -116,7 +116,7 @@ function createTwoWordTurn(context) {
     ),
     respond: ({ id, label, pictureId }) =>
       createGrantedRequest({
-        text: `${item.label} ${label}`,
+        text: `${item.label}${id === 'give' ? '' : ','} ${label}`,
         pictureIds: [item.pictureId, pictureId],
         reply: REPLIES[id],
         soundId: id === 'give' ? item.soundId : 'pop',

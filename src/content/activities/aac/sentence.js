@@ -26,18 +26,18 @@ const REQUESTED_IDS = [
   'guitar',
   'flower',
 ];
+/** Adults only: a verb's picture shows a boy, who would match a child's picture. */
 const ACTOR_IDS = [
   'person_mother',
   'person_father',
-  'person_friend',
-  'person_younger_sibling',
+  'person_teacher',
   'person_grandmother',
   'person_grandfather',
 ];
 const SOLO_VERB_IDS = [
   'verb_sleep',
   'verb_run',
-  'verb_cry',
+  'verb_sing',
   'verb_laugh',
   'verb_dance',
   'verb_swim',
@@ -63,7 +63,6 @@ const OBJECT_IDS = Object.values(OBJECT_IDS_BY_VERB);
 function createSentenceLevel(description, targets, createSlots) {
   return {
     description,
-    allowsPhotos: false,
     listTargets: () => targets,
     createQuestion(target, { random, register }) {
       const slots = createSlots(target, random);
@@ -85,6 +84,7 @@ function createSentenceLevel(description, targets, createSlots) {
           { speech: '빈칸에 들어갈 그림을 찾아요' },
         ],
         requiresAudio: true,
+        isSampleContext: true,
         sample: createStripVisual(
           slots.map(slot =>
             slot === blankSlot ? null : createPictureVisual(slot[0]),

@@ -174,7 +174,7 @@ export const RESPONSES = [
     caption: '마스크를 써요',
   },
   {
-    setting: 'morning',
+    setting: 'social',
     soundId: 'rooster',
     name: '아침에 닭이 우는',
     pictureId: 'verb_wake_up',

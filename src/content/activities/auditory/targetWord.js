@@ -21,10 +21,10 @@ const SIMILAR_WORDS = [
 const FINAL_FRAMES = [
   word => `이번에 찾을 것은 ${word}`,
   word => `어디 있을까요, ${word}`,
-  word => `손으로 짚어요, ${word}`,
+  word => `다음 그림은 ${word}`,
 ];
 const MEDIAL_FRAMES = [
-  word => `그림을 보고 ${attachParticle(word, '을/를')} 찾아서 짚어요`,
+  word => `그림을 보고 ${attachParticle(word, '을/를')} 찾아서 골라요`,
   word => `이번에는 ${attachParticle(word, '이/가')} 어디 있는지 찾아봐요`,
   word => `천천히 살펴보고 ${attachParticle(word, '을/를')} 골라 주세요`,
 ];

@@ -81,7 +81,7 @@ export default defineSequenceActivity({
     taskId,
   },
   levels: [
-    createRoutineLevel('양말 다음 신발처럼 두 단계를 이어요.', {
+    createRoutineLevel('바지 다음 양말처럼 두 단계를 이어요.', {
       taskId,
       stepCounts: [2],
       isLastBlank: true,
@@ -96,8 +96,9 @@ export default defineSequenceActivity({
       stepCounts: [3],
       otherTaskId: 'toothbrushing',
     }),
-    createRoutineLevel('다섯 단계 가운데 빠진 곳을 채워요.', {
+    createRoutineLevel('다섯 단계를 살펴보고 아직 나오지 않은 것을 찾아요.', {
       taskId,
+      repeatsShownStep: true,
       stepCounts: [5],
       otherTaskId: 'toothbrushing',
     }),

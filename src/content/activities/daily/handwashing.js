@@ -35,8 +35,9 @@ export default defineSequenceActivity({
       stepCounts: [4],
       otherTaskId: 'dressing',
     }),
-    createRoutineLevel('다섯에서 여섯 단계 가운데 빠진 곳을 채워요.', {
+    createRoutineLevel('대여섯 단계를 살펴보고 아직 나오지 않은 것을 찾아요.', {
       taskId,
+      repeatsShownStep: true,
       stepCounts: [5, 6],
       otherTaskId: 'dressing',
     }),

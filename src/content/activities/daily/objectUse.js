@@ -11,7 +11,6 @@ import { createNounChoices } from '../options';
 function createNeedLevel(description, unrelatedIds, needs) {
   return {
     description,
-    allowsPhotos: false,
     listTargets: () => needs,
     createQuestion(
       [answerId, need, pictureId, distractorIds = unrelatedIds],
@@ -22,6 +21,7 @@ function createNeedLevel(description, unrelatedIds, needs) {
         key: need,
         text: `${need}. 무엇이 필요할까요?`,
         sample: createPictureVisual(pictureId),
+        isSampleContext: true,
         ...createNounChoices(
           answer,
           random.shuffle(distractorIds).map(getLexeme),
@@ -53,13 +53,13 @@ export default defineSituationActivity({
       '먹고 마실 때 필요한 물건을 골라요.',
       [
         'socks',
-        'soccer_ball',
-        'crayon',
+        'ball',
+        'pencil',
         'hat',
         'teddy_bear',
-        'key',
-        'drum',
-        'shoes',
+        'guitar',
+        'bicycle',
+        'book',
       ],
       [
         ['spoon', '국을 떠먹어요', 'soup'],
@@ -69,8 +69,8 @@ export default defineSituationActivity({
         ['cup', '우유를 따라 마셔요', 'milk'],
         ['straw', '물을 쪽쪽 빨아 마셔요', 'water'],
         ['plate', '빵을 담아요', 'bread'],
-        ['bowl', '죽을 담아요', 'pot'],
-        ['refrigerator', '수박을 차갑게 넣어 둬요', 'watermelon'],
+        ['bowl', '국을 담아요', 'pot'],
+        ['refrigerator', '수박을 차갑게 해요', 'watermelon'],
         ['frying_pan', '달걀을 부쳐요', 'egg'],
       ],
     ),
@@ -78,13 +78,13 @@ export default defineSituationActivity({
       '씻고 몸단장할 때 필요한 물건을 골라요.',
       [
         'pencil',
-        'soccer_ball',
+        'ball',
         'banana',
         'key',
-        'drum',
+        'guitar',
         'book',
         'balloon',
-        'dice',
+        'bicycle',
       ],
       [
         ['toothbrush', '이를 닦아요', 'body_tooth'],
@@ -107,13 +107,13 @@ export default defineSituationActivity({
         'socks',
         'banana',
         'soap',
-        'balloon',
-        'key',
-        'drum',
+        'ball',
+        'frying_pan',
+        'guitar',
       ],
       [
         ['pencil', '공책에 이름을 써요', 'notebook'],
-        ['eraser', '틀린 글씨를 지워요', 'homework'],
+        ['eraser', '틀린 글씨를 지워요', 'notebook'],
         ['scissors', '색종이를 잘라요', 'colored_paper'],
         ['glue', '색종이를 붙여요', 'colored_paper'],
         ['crayon', '그림을 색칠해요', 'framed_picture'],
@@ -192,7 +192,7 @@ export default defineSituationActivity({
         [
           'eraser',
           '틀린 글씨를 지워요',
-          'homework',
+          'notebook',
           ['scissors', 'glue', 'ruler', 'crayon'],
         ],
         [

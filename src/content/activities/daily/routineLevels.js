@@ -12,6 +12,12 @@ const PLAY_ACTIONS = {
   verb_stack: '블록 쌓기',
 };
 const NARRATED_STEP_LIMIT = 3;
+const MAX_ROW_LENGTH = 5;
+/** Both show hands under a tap, so neither is a distractor for the other. */
+const LOOKALIKE_PICTURE_IDS = [
+  'step_handwashing_wet',
+  'step_handwashing_rinse',
+];
 
 function getSteps(taskId) {
   return TASKS.find(task => task.id === taskId).steps;
@@ -37,13 +43,15 @@ function listBlanks(strips, isLastBlank) {
   );
 }
 
+/** Names the step next to the blank, so that the question is complete without the strip. */
 function formatQuestion({ steps, blankIndex }) {
-  if (blankIndex === steps.length - 1) {
-    return '다음에는 무엇을 할까요?';
-  }
   return blankIndex === 0
-    ? '그 전에는 무엇을 할까요?'
-    : '빈칸에는 무엇을 할까요?';
+    ? `${steps[1].label} 바로 전에는 무엇을 할까요?`
+    : `${steps[blankIndex - 1].label} 다음에는 무엇을 할까요?`;
+}
+
+function listShownSteps({ steps, blankIndex }) {
+  return steps.filter((_, index) => index !== blankIndex);
 }
 
 function createStripQuestion(target, distractors) {
@@ -56,22 +64,35 @@ function createStripQuestion(target, distractors) {
       steps.map(step =>
         step === answer ? null : createPictureVisual(step.pictureId),
       ),
+      MAX_ROW_LENGTH,
     ),
     narration: steps.map(step => (step === answer ? '여기는?' : step.label)),
     isNarrated: steps.length <= NARRATED_STEP_LIMIT,
     answer: createStepOption(answer),
     answerText: answer.spokenText.replace(/\.$/, ''),
-    distractors,
+    distractors: distractors.filter(
+      ({ pictureId }) =>
+        ![pictureId, answer.pictureId].every(id =>
+          LOOKALIKE_PICTURE_IDS.includes(id),
+        ),
+    ),
   };
 }
 
 /**
  * A strip of `stepCounts` steps of `taskId` with one blank. The distractors are play actions,
  * or the steps of `otherTaskId`, so the answer is the only choice that belongs to the routine.
+ * With `repeatsShownStep`, the leading distractor is a step of the strip, so the child must find what is missing.
  */
 export function createRoutineLevel(
   description,
-  { taskId, stepCounts, isLastBlank = false, otherTaskId },
+  {
+    taskId,
+    stepCounts,
+    isLastBlank = false,
+    otherTaskId,
+    repeatsShownStep = false,
+  },
 ) {
   const listDistractors = () =>
     otherTaskId
@@ -88,7 +109,12 @@ export function createRoutineLevel(
         isLastBlank,
       ),
     createQuestion: (target, { random }) =>
-      createStripQuestion(target, random.shuffle(listDistractors())),
+      createStripQuestion(target, [
+        ...random
+          .pickMany(listShownSteps(target), Number(repeatsShownStep))
+          .map(createStepOption),
+        ...random.shuffle(listDistractors()),
+      ]),
   };
 }
 
@@ -102,18 +128,12 @@ export function createOrderLevel(description, taskId) {
       const hiddenSteps = getSteps(taskId).filter(
         step => !target.steps.includes(step),
       );
-      const shownSteps = target.steps.filter(
-        (_, index) => index !== target.blankIndex,
-      );
-      const question = createStripQuestion(
+      return createStripQuestion(
         target,
-        [...random.shuffle(hiddenSteps), ...shownSteps].map(createStepOption),
+        [...random.shuffle(hiddenSteps), ...listShownSteps(target)].map(
+          createStepOption,
+        ),
       );
-      const isInnerBlank = target.blankIndex === 1;
-      return {
-        ...question,
-        text: isInnerBlank ? question.text : `바로 ${question.text}`,
-      };
     },
   };
 }

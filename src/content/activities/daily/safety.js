@@ -44,10 +44,10 @@ const SAFE_RESPONSES = {
   verb_press: '비상 버튼을 눌러요',
   verb_exit: '밖으로 나가요',
   scene_tell_adult: '믿는 어른에게 말해요',
-  safety_dont_touch: '싫어요 하고 말해요',
-  safety_fire: '불이야 하고 알려요',
+  safety_dont_touch: '“싫어요” 하고 말해요',
+  scene_shout_fire: '“불이야” 하고 알려요',
   safety_call_119: '일일구에 전화해요',
-  core_no: '안 가요 하고 말해요',
+  core_no: '“안 가요” 하고 말해요',
 };
 /** Distractors are neutral. A dangerous act is never pictured, since a child may copy it. */
 const NEUTRAL_ACTIONS = {
@@ -61,7 +61,7 @@ const NEUTRAL_ACTIONS = {
 
 /** Picture of the place, its name, the helper and the helper's name. */
 const HELPERS = [
-  ['road', '길에서', 'police_officer', '경찰관'],
+  ['road', '거리에서', 'police_officer', '경찰관'],
   ['park', '공원에서', 'police_officer', '경찰관'],
   ['supermarket', '마트에서', 'shop_clerk', '이름표를 단 직원'],
   ['department_store', '백화점에서', 'shop_clerk', '이름표를 단 직원'],
@@ -81,8 +81,8 @@ const NON_HELPER_IDS = [
   'snowman',
 ];
 
-/** Each row is the safe response, the situation and its picture. `irrelevantIds` are safe responses to other situations. */
-function createResponseLevel(description, irrelevantIds, situations) {
+/** Each row is the safe response, the situation and its picture. `irrelevantIds` are responses that fit only their own rows. */
+function createResponseLevel(description, situations, irrelevantIds = []) {
   return {
     description,
     allowsPhotos: false,
@@ -139,29 +139,24 @@ export default defineSituationActivity({
         };
       },
     },
-    createResponseLevel(
-      '길을 안전하게 건너는 방법을 골라요.',
-      ['scene_life_vest'],
-      [
-        ['scene_wait_at_curb', '신호등이 빨간불이에요', 'signal_red'],
-        ['scene_wait_at_curb', '차가 오고 있어요', 'car'],
-        ['scene_wait_at_curb', '공이 찻길로 굴러갔어요', 'soccer_ball'],
-        ['scene_wait_at_curb', '건너려는데 구급차가 지나가요', 'ambulance'],
-        ['scene_raise_hand', '초록불이고 차가 모두 멈췄어요', 'signal_green'],
-        ['scene_raise_hand', '버스가 멈추고 초록불이 켜졌어요', 'signal_green'],
-        ['scene_look_both_ways', '길을 건너기 전이에요', 'road'],
-        ['scene_look_both_ways', '골목에서 오토바이 소리가 나요', 'motorcycle'],
-        ['scene_hold_hands', '차가 많은 주차장을 걸어요', 'taxi'],
-        ['scene_hold_hands', '큰 트럭이 다니는 길을 걸어요', 'truck'],
-      ],
-    ),
+    createResponseLevel('길을 안전하게 건너는 방법을 골라요.', [
+      ['scene_wait_at_curb', '신호등이 빨간불이에요', 'signal_red'],
+      ['scene_wait_at_curb', '차가 오고 있어요', 'car'],
+      ['scene_wait_at_curb', '공이 찻길로 굴러갔어요', 'soccer_ball'],
+      ['scene_wait_at_curb', '건너려는데 구급차가 지나가요', 'ambulance'],
+      ['scene_raise_hand', '초록불이고 차가 모두 멈췄어요', 'signal_green'],
+      ['scene_raise_hand', '버스가 멈추고 초록불이 켜졌어요', 'signal_green'],
+      ['scene_look_both_ways', '길을 건너기 전이에요', 'road'],
+      ['scene_look_both_ways', '골목에서 오토바이 소리가 나요', 'motorcycle'],
+      ['scene_hold_hands', '차가 많은 주차장을 걸어요', 'taxi'],
+      ['scene_hold_hands', '큰 트럭이 다니는 길을 걸어요', 'truck'],
+    ]),
     createResponseLevel(
       '탈것과 엘리베이터를 안전하게 타는 방법을 골라요.',
-      ['scene_helmet', 'scene_life_vest'],
       [
-        ['scene_seat_belt', '자동차가 곧 출발해요', 'car'],
-        ['scene_seat_belt', '학교 버스가 곧 출발해요', 'bus'],
-        ['scene_seat_belt', '비행기가 곧 날아올라요', 'airplane'],
+        ['scene_seat_belt', '자동차에 탔어요. 곧 출발해요', 'car'],
+        ['scene_seat_belt', '학교 버스에 탔어요. 곧 출발해요', 'bus'],
+        ['scene_seat_belt', '택시에 탔어요. 곧 출발해요', 'taxi'],
         ['scene_helmet', '자전거를 타려고 해요', 'bicycle'],
         ['scene_helmet', '킥보드를 타려고 해요', 'kick_scooter'],
         ['scene_life_vest', '배를 타려고 해요', 'sailboat'],
@@ -170,6 +165,7 @@ export default defineSituationActivity({
         ['core_wait', '엘리베이터에서 사람들이 내려요', 'sign_elevator'],
         ['verb_press', '엘리베이터가 멈추고 문이 안 열려요', 'sign_elevator'],
       ],
+      ['scene_helmet', 'scene_life_vest'],
     ),
     {
       description: '길을 잃었을 때 도와줄 사람을 찾아요.',
@@ -177,7 +173,7 @@ export default defineSituationActivity({
       listTargets: () => HELPERS,
       createQuestion: ([placeId, place, helperId, helperName], { random }) => ({
         key: placeId,
-        text: `${place} 길을 잃었어요. 누가 도와줄까요?`,
+        text: `${place} 길을 잃었어요. 누구에게 도와 달라고 할까요?`,
         sample: createSituationScene('face_boy_scared', placeId),
         answer: createPictureOption(helperId, helperName),
         answerText: `${helperName}에게 도와 달라고 해요`,
@@ -186,33 +182,25 @@ export default defineSituationActivity({
           .map(id => createWordOption(id)),
       }),
     },
-    createResponseLevel(
-      '내 몸을 지키고 불이 났을 때 피하는 방법을 골라요.',
-      ['scene_life_vest', 'scene_handrail'],
+    createResponseLevel('내 몸을 지키고 불이 났을 때 피하는 방법을 골라요.', [
+      ['safety_dont_touch', '누가 내 몸을 만지려고 해요', 'face_boy_scared'],
       [
-        ['safety_dont_touch', '누가 내 몸을 만지려고 해요', 'face_boy_scared'],
-        [
-          'safety_dont_touch',
-          '안기기 싫은데 누가 안으려고 해요',
-          'face_boy_angry',
-        ],
-        ['core_no', '모르는 사람이 사탕을 주며 같이 가자고 해요', 'candy'],
-        ['core_no', '모르는 사람이 차에 타라고 해요', 'car'],
-        [
-          'scene_tell_adult',
-          '누가 내 몸을 만지고 비밀로 하래요',
-          'face_boy_sad',
-        ],
-        ['scene_tell_adult', '누가 나를 때렸어요', 'verb_cry'],
-        ['safety_fire', '부엌에서 연기가 나는 것을 봤어요', 'kitchen'],
-        ['scene_cover_nose', '불이 나서 연기가 많아요', 'fire'],
-        ['verb_exit', '학교에 불이 났어요', 'fire'],
-        [
-          'safety_call_119',
-          '불을 피해 나왔어요. 소방차가 필요해요',
-          'fire_engine',
-        ],
+        'safety_dont_touch',
+        '안기기 싫은데 누가 안으려고 해요',
+        'face_boy_angry',
       ],
-    ),
+      ['core_no', '모르는 사람이 사탕을 주며 같이 가자고 해요', 'candy'],
+      ['core_no', '모르는 사람이 차에 타라고 해요', 'car'],
+      ['scene_tell_adult', '누가 내 몸을 만지고 비밀로 하래요', 'face_boy_sad'],
+      ['scene_tell_adult', '누가 나를 때렸어요', 'verb_cry'],
+      ['scene_shout_fire', '냄비에 불이 붙은 것을 봤어요', 'scene_burning_pot'],
+      ['scene_cover_nose', '불이 나서 연기가 많아요', 'fire'],
+      ['verb_exit', '집에 불이 났어요', 'safety_fire'],
+      [
+        'safety_call_119',
+        '불을 피해 나왔어요. 소방차가 필요해요',
+        'fire_engine',
+      ],
+    ]),
   ],
 });

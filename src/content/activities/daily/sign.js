@@ -10,7 +10,12 @@ import { createOption } from '../options';
 /** Each sign's name and purpose, and the signs that could also serve that purpose. */
 const SIGNS = {
   restroom: ['화장실', '쉬가 마려워요'],
-  exit: ['비상구', '불이 나서 밖으로 나가요', ['stairs', 'crosswalk']],
+  // An elevator is unsafe in a fire, so it is never offered.
+  exit: [
+    '비상구',
+    '불이 나서 밖으로 나가요',
+    ['stairs', 'crosswalk', 'elevator'],
+  ],
   crosswalk: ['횡단보도', '찻길을 건너요', ['stairs']],
   elevator: ['엘리베이터', '버튼을 누르고 높은 층에 가요', ['stairs']],
   hospital: ['병원', '아파서 의사 선생님을 만나요', ['pharmacy']],

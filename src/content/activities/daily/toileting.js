@@ -35,10 +35,12 @@ export default defineSequenceActivity({
       taskId,
       stepCounts: [5],
     }),
-    createRoutineLevel(
-      '여섯에서 일곱 단계에서 빠진 곳을 이 닦기 그림 사이에서 찾아요.',
-      { taskId, stepCounts: [6, 7], otherTaskId: 'toothbrushing' },
-    ),
+    createRoutineLevel('예닐곱 단계를 살펴보고 아직 나오지 않은 것을 찾아요.', {
+      taskId,
+      stepCounts: [6, 7],
+      otherTaskId: 'toothbrushing',
+      repeatsShownStep: true,
+    }),
     createOrderLevel('화장실 그림끼리 견주어 순서에 맞는 것을 찾아요.', taskId),
   ],
 });

@@ -171,7 +171,7 @@ export default defineListenActivity({
     createLevel('옆에 있는 것을 찾아요.', BESIDE_SCENES),
     createLevel('앞과 뒤를 가려요.', DEPTH_SCENES),
     createLevel(
-      '두 가지 가구 중 무엇의 어디인지 듣고 찾아요.',
+      '‘의자 위’와 ‘책상 위’처럼 물건과 위치를 모두 듣고 찾아요.',
       TWO_REFERENCE_SCENES,
     ),
   ],

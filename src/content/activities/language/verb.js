@@ -25,7 +25,7 @@ const COMMON_ACTIONS = [
 const ACTORS = [
   { suffix: '', subject: '남자아이가' },
   { suffix: '_girl', subject: '여자아이가' },
-  { suffix: '_father', subject: '아빠가' },
+  { suffix: '_grandmother', subject: '할머니가' },
 ];
 
 /** Actions of one actor that use the same part of the body or the same setting. */

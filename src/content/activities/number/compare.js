@@ -11,7 +11,7 @@ import { defineListenActivity } from '../kinds';
 import { createChoices, createOption, dealVariants } from '../options';
 
 const MAX_COUNT = 9;
-const MIXED_SIZES = [21, 26, 31];
+const MIXED_SIZES = [24, 28, 32];
 const MOST = { attributive: '많은', predicate: '많아요', direction: -1 };
 const FEWEST = { attributive: '적은', predicate: '적어요', direction: 1 };
 

@@ -1,5 +1,6 @@
 import {
   attachCopula,
+  attachParticle,
   formatCount,
   formatSinoNumeral,
 } from '../../../domain/grammar';
@@ -120,7 +121,7 @@ function createPaymentLevel(description, maxCount, createQuestion) {
     createQuestion(good, context) {
       const count = context.random.nextInteger(1, maxCount);
       const { priceVisual, ...question } = createQuestion(
-        `${good.lemma}, ${attachCopula(formatWon(count * NOTE_VALUE))}`,
+        `${attachParticle(good.lemma, '은/는')} ${attachCopula(formatWon(count * NOTE_VALUE))}`,
         count,
       );
       return {
@@ -176,7 +177,7 @@ export default defineMatchActivity({
       '그림을 보고 천 원짜리를 세 장까지 똑같이 내요.',
       3,
       (price, count) => ({
-        text: `${price}. 똑같이 내요`,
+        text: `${price}. 그림과 똑같이 돈을 내요`,
         narration: listCountingWords(count),
         priceVisual: createNotesVisual(count),
       }),
@@ -185,7 +186,7 @@ export default defineMatchActivity({
       '값을 듣고 천 원짜리를 다섯 장까지 내요.',
       5,
       (price, count) => ({
-        text: `${price}. 알맞게 내요`,
+        text: `${price}. 알맞은 돈을 내요`,
         helpCues: [
           {
             speech: `${price}. 천 원짜리 ${formatCount(count, '장')}을 내요`,

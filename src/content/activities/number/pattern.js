@@ -4,45 +4,67 @@ import {
   formatNativeNumeral,
 } from '../../../domain/grammar';
 import {
-  createClusterVisual,
+  createCardVisual,
   createPictureVisual,
+  createRowVisual,
+  createShapeLayer,
   createStripVisual,
+  createVisual,
   listRange,
+  PALETTE,
 } from '../../visuals';
-import { parseLexemes } from '../concepts';
-import { dealCountedObjects, pickNeighborNumbers } from '../counting';
+import { OBJECT_COLORS } from '../colors';
+import { parseLexemes, shuffleConcepts } from '../concepts';
+import { pickNeighborNumbers } from '../counting';
 import { defineSequenceActivity } from '../kinds';
 import {
   createChoices,
   createNounChoices,
   createOption,
-  shuffleOthers,
+  listPairs,
 } from '../options';
 
 const TEXT = '다음에 올 것을 찾아요';
 
 /** Short names and distinct looks, so that a pattern can be both chanted and seen. */
 const ELEMENTS = parseLexemes(
-  'apple banana grapes star tree rabbit pig chick whale bus ball hat umbrella flower butterfly duck',
+  'apple banana grapes star tree rabbit pig chick whale bus ball hat book flower butterfly duck',
 );
 
-/** A pattern stays on one row: wrapping would hide its rhythm. */
+const BLOCK_SIZE = { width: 56, height: 16 };
+const TOWER_HEIGHTS = listRange(4, 6);
+
+/** A pattern stays on one row, since wrapping would hide its rhythm. Only the blank has a frame, which leaves the pictures larger. */
 function createPatternStrip(cells) {
-  return createStripVisual([...cells, null], cells.length + 1);
+  return createRowVisual([...cells, createCardVisual(null)]);
+}
+
+function createTowerVisual(blockCount, color) {
+  return createVisual(
+    listRange(0, blockCount - 1).map(index =>
+      createShapeLayer('rectangle', {
+        ...BLOCK_SIZE,
+        y: 90 - index * BLOCK_SIZE.height,
+        radius: 3,
+        fill: PALETTE[color],
+        stroke: PALETTE.outline,
+        strokeWidth: 2,
+      }),
+    ),
+  );
 }
 
 /** Each of `patterns` spells a strip in letters. Its last letter is the blank. */
 function createLevel(description, patterns) {
   return {
     description,
-    allowsPhotos: false,
     listTargets: () => ELEMENTS,
-    createQuestion(firstElement, { random }) {
+    createQuestion(firstElement, context) {
       const elements = [
         firstElement,
-        ...shuffleOthers(ELEMENTS, firstElement, random),
+        ...shuffleConcepts(ELEMENTS, firstElement, context),
       ];
-      const sequence = [...random.pickOne(patterns)].map(
+      const sequence = [...context.random.pickOne(patterns)].map(
         letter => elements['ABC'.indexOf(letter)],
       );
       const answer = sequence.pop();
@@ -63,24 +85,24 @@ function createLevel(description, patterns) {
   };
 }
 
-function createRisingQuestion([object, count], context) {
-  const createCountVisual = value =>
-    createClusterVisual(createPictureVisual(object.pictureId), value);
+function createRisingQuestion([color, count], context) {
   const shownCounts = listRange(count - 3, count - 1);
   return {
-    key: `${object.id}:${count}`,
+    key: `${color}:${count}`,
     text: `하나씩 많아져요. ${TEXT}`,
     narration: shownCounts.map(formatNativeNumeral),
-    sample: createPatternStrip(shownCounts.map(createCountVisual)),
-    answerText: attachCopula(formatCount(count, object.counter)),
+    sample: createPatternStrip(
+      shownCounts.map(value => createTowerVisual(value, color)),
+    ),
+    answerText: attachCopula(formatCount(count, '개')),
     ...createChoices(
       count,
-      pickNeighborNumbers(count, [1, 9], context),
+      pickNeighborNumbers(count, [1, Math.max(...TOWER_HEIGHTS)], context),
       value =>
         createOption(
           String(value),
-          formatCount(value, object.counter),
-          createCountVisual(value),
+          formatCount(value, '개'),
+          createTowerVisual(value, color),
         ),
     ),
   };
@@ -111,9 +133,8 @@ export default defineSequenceActivity({
     createLevel('두 그림이 두 번씩 나와요.', ['AABBAAB', 'AABBAA']),
     createLevel('세 그림이 차례로 나와요.', ['ABCABC', 'ABCABCA']),
     {
-      description: '개수가 하나씩 늘어나요.',
-      allowsPhotos: false,
-      listTargets: ({ random }) => dealCountedObjects([4, 7], random),
+      description: '블록이 하나씩 늘어나요.',
+      listTargets: () => listPairs(OBJECT_COLORS, TOWER_HEIGHTS),
       createQuestion: createRisingQuestion,
     },
   ],

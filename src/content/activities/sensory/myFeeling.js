@@ -24,7 +24,7 @@ const FEELINGS = [
   ['face_boy_sad', '슬퍼', '슬프구나'],
   ['face_boy_angry', '화나', '화가 났구나'],
   ['face_boy_scared', '무서워', '무섭구나'],
-  ['adjective_okay', '괜찮아', '괜찮구나'],
+  ['face_boy_calm', '편안해', '편안하구나'],
   ['face_boy_surprised', '놀랐어', '놀랐구나'],
 ];
 const BODY_STATES = [
@@ -68,13 +68,13 @@ const COMFORTS = [
   ['verb_drink', '물을 마시고'],
   ['verb_walk', '걷고'],
 ];
-const CONTENT_PICTURE_IDS = ['face_boy_happy', 'adjective_okay'];
+const CONTENT_PICTURE_IDS = ['face_boy_happy', 'face_boy_calm'];
 
 const LISTENING_SCENE = {
   backdropId: 'room',
   sprites: [
     createPictureSprite('mascot', { x: 46, y: 64, size: 58, motion: 'sway' }),
-    createSprite(createPairVisual('red_heart', 'core_what'), {
+    createPictureSprite('red_heart', {
       x: 112,
       y: 46,
       size: 62,
