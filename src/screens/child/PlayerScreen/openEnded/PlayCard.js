@@ -14,6 +14,7 @@ export default function PlayCard({
   onStop,
   onShowOtherOptions,
   canShowOtherOptions,
+  isStopScannedFirst,
   style,
   children,
 }) {
@@ -42,7 +43,7 @@ export default function PlayCard({
           label={t('openEnded.stop')}
           pictureId="core_stop"
           variant="control"
-          scanGroup="play"
+          scanGroup={isStopScannedFirst ? undefined : 'play'}
           onSelect={onStop}
         />
         <RoundButton

@@ -56,6 +56,8 @@ export default function OpenEndedStage({
   const options = listVisibleOptions(state);
   const segment = getSegment(state);
   const isLocked = segment !== null && !play.isInterruptible;
+  // Audio pauses the scan, so during a response only the first scan step is sure to be reachable.
+  const isStopScannedFirst = isLocked && activity.kind === 'explore';
   const isSideBySide =
     size !== null && size.width / size.height >= SIDE_BY_SIDE_RATIO;
   const isAdultSpeaking =
@@ -89,6 +91,7 @@ export default function OpenEndedStage({
         canShowOtherOptions={
           !isLocked && state.turn.options.length > options.length
         }
+        isStopScannedFirst={isStopScannedFirst}
         onReplay={replayCues}
         onStop={() => dispatch({ type: 'stop' })}
         onShowOtherOptions={() => dispatch({ type: 'showNextPage' })}
