@@ -8,7 +8,10 @@ process.env.E2E_RUN_ID ??= String(process.pid);
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 function defineScreenshotProject(name, use) {
-  return { name, testDir: 'e2e/screenshots', use };
+  // The activity catalogue and the printed pages are the same on every screen size.
+  const testIgnore =
+    name === 'phone' ? [] : ['**/{activities,printedPages}.spec.js'];
+  return { name, testDir: 'e2e/screenshots', testIgnore, use };
 }
 
 module.exports = defineConfig({
