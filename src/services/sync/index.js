@@ -27,6 +27,7 @@ export function createSyncService(session, { records, media, saveClock }) {
   let pullState = INITIAL_PULL_STATE;
   let isConnected = true;
   let shouldRetryRefused = true;
+  let isPushBlocked = false;
   let subscriptions = [];
 
   const publishStatus = status => session.emit('syncStatusChanged', status);
@@ -101,7 +102,11 @@ export function createSyncService(session, { records, media, saveClock }) {
       await session.transact(resetRefusedEntries);
       shouldRetryRefused = false;
     }
-    await pushQueue(session, publishUnsentCounts);
+    await pushQueue(session, publishUnsentCounts).catch(error => {
+      isPushBlocked = error.kind !== 'network';
+      throw error;
+    });
+    isPushBlocked = false;
     pullState = await session.read(readPullState);
     await pullScope('current', () => false);
     publishStatus({ ...getPullStatus(), isOnline: isConnected });
@@ -135,7 +140,10 @@ export function createSyncService(session, { records, media, saveClock }) {
   });
   const liveUpdates = createLiveUpdates(session, {
     canConnect,
-    onChange: task.requestRun,
+    // The server announces each push, so one that full storage cannot acknowledge would loop.
+    onChange: () => {
+      if (!isPushBlocked) task.requestRun();
+    },
   });
 
   function reconnect() {
@@ -164,6 +172,8 @@ export function createSyncService(session, { records, media, saveClock }) {
     /** A failed request is not an error here: `start` repeats it in the background. */
     async pullFirstPage() {
       pullState = await session.read(readPullState);
+      // A returning profile has its data, and must push its queue before it pulls.
+      if (pullState.lastSyncedAt) return;
       await pullPage(findPermanentStream(pullState, 'current')).catch(
         handleSyncError,
       );
