@@ -2,7 +2,6 @@
 export const LEARNING_CODE_LENGTH = 8;
 export const MAX_LABEL_LENGTH = 100;
 export const MAX_SPOKEN_TEXT_LENGTH = 200;
-export const MAX_SENTENCE_LENGTH = 1000;
 export const MAX_NOTES_LENGTH = 5000;
 
 export const MAX_PUSH_RECORD_COUNT = 500;

@@ -11,13 +11,3 @@ export async function appendLogEntry({ connection, cipher }, entry) {
     [MAX_ENTRY_COUNT],
   );
 }
-
-export async function listLogEntries({ connection, cipher }) {
-  const rows = await connection.getAllAsync(
-    'SELECT payload FROM log ORDER BY id',
-    [],
-  );
-  return rows
-    .map(row => cipher.decryptJson(row.payload, LABEL))
-    .filter(Boolean);
-}

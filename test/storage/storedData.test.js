@@ -1,4 +1,3 @@
-import { listLogEntries } from '../../src/storage/logTable';
 import { setPreference } from '../../src/state/preferences';
 import { saveRecords, selectRecords } from '../../src/state/records';
 import { createFakeServer } from '../fakes/server';
@@ -68,11 +67,13 @@ describe('a corrupt record', () => {
   });
 
   it('is logged', async () => {
-    const { session } = app.services.account.getProfileServices();
+    await app.sync();
+    const { cipher } = app.services.account.getProfileServices().session;
+    const rows = app.device.database.queryRows('SELECT payload FROM log');
 
-    expect(await session.read(listLogEntries)).toMatchObject([
-      { name: 'corruptRows', rows: [{ type: 'sentences' }] },
-    ]);
+    expect(
+      rows.map(row => cipher.decryptJson(row.payload, 'log')),
+    ).toMatchObject([{ name: 'corruptRows', rows: [{ type: 'sentences' }] }]);
   });
 });
 
