@@ -21,7 +21,7 @@ export default function ActivityGrid({ entries }) {
       minCellHeight={isLargeText ? 124 : 150}
       maxCellWidth={isLargeText ? 560 : 400}
       maxCellHeight={isLargeText ? 180 : 380}
-      maxHeightRatio={1.36}
+      maxHeightRatio={1.55}
       isCentered
       style={styles.grid}
       renderItem={({ id: _id, assignmentId, ...cardProps }, size) => (

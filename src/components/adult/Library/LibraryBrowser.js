@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import {
   isBlankQuery,
   listEntries,
@@ -44,7 +44,6 @@ export default function LibraryBrowser({
   const { t } = useTranslation();
   const { textScale } = useTheme();
   const [size, layoutProps] = useLayoutSize();
-  const { width: windowWidth } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const [categoryId, setCategoryId] = useState(null);
   const category =

@@ -67,7 +67,8 @@ export default function AccessPracticeScreen({ navigation, route }) {
           minCellWidth={110}
           minCellHeight={110}
           maxColumnCount={2}
-          maxHeightRatio={1.25}
+          maxHeightRatio={1.6}
+          isCentered
         />
         <Text
           variant="bodyStrong"

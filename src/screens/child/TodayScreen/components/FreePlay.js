@@ -21,7 +21,7 @@ export default function FreePlay() {
           {size.height >= MIN_HEIGHT_FOR_PICTURE && (
             <PlaygroundPicture
               width={size.width}
-              height={size.height * (isLargeText ? 0.24 : 0.4)}
+              height={size.height * (isLargeText ? 0.24 : 0.46)}
             />
           )}
           <Text
@@ -37,7 +37,7 @@ export default function FreePlay() {
             gap={8}
             minCellWidth={isLargeText ? 150 : 76}
             minCellHeight={isLargeText ? 96 : 84}
-            maxHeightRatio={1.5}
+            maxHeightRatio={1.7}
             maxColumnCount={4}
           />
         </>
