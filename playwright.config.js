@@ -32,13 +32,13 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
-    defineScreenshotProject('phone', { viewport: PHONE_VIEWPORT }),
+    defineScreenshotProject('tablet', {
+      viewport: { width: 1180, height: 820 },
+    }),
     defineScreenshotProject('small', {
       viewport: { width: 360, height: 640 },
       studentSettings: { textScale: 200, highContrast: true },
     }),
-    defineScreenshotProject('tablet', {
-      viewport: { width: 1180, height: 820 },
-    }),
+    defineScreenshotProject('phone', { viewport: PHONE_VIEWPORT }),
   ],
 });

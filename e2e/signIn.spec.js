@@ -1,25 +1,7 @@
 import { expect, test } from './support';
+import { answerSignInWith, submitCode } from './support/signIn';
 
 const NO_CONNECTION = '연결되지 않았어요. 다시 시도해 주세요';
-
-async function submitCode(device, code) {
-  await device.enterDigits(code);
-  await device.getButton('시작하기').tap();
-}
-
-function answerSignInWith(device, status, headers) {
-  return device.page.route('**/auth/code', route =>
-    route.fulfill({
-      status,
-      json: { code: 'error', detail: '' },
-      headers: {
-        'Access-Control-Allow-Origin': '*',
-        'Access-Control-Expose-Headers': 'Retry-After',
-        ...headers,
-      },
-    }),
-  );
-}
 
 test('acceptance check 1: seven digits leave sign-in disabled, and a student code opens an empty Today', async ({
   device,

@@ -53,3 +53,22 @@ test('guardian area offline with no voice', async ({
   await device.getButton('로그아웃').tap();
   await captureScreen(device, 'sign-out-unsent');
 });
+
+test('a revoked sign-in', async ({
+  device,
+  center,
+  queryDatabase,
+  captureScreen,
+}) => {
+  await device.signIn(center.student);
+  await queryDatabase('DELETE FROM devices WHERE profile_id = $1', [
+    center.student.id,
+  ]);
+  await device.restart();
+  await expect(device.getButton('어른, 다시 로그인해야 해요')).toBeVisible();
+  await captureScreen(device, 'today-needs-sign-in', { isChildScreen: true });
+  await openAdultArea(device);
+  await captureScreen(device, 'guardian-settings-needs-sign-in');
+  await device.getButton('다시 로그인').tap();
+  await captureScreen(device, 'sign-in-again');
+});

@@ -1,4 +1,6 @@
 import { expect, test } from '../support';
+import { getScreenshotPath } from '../support/screenshots';
+import { answerSignInWith, submitCode } from '../support/signIn';
 
 const CHILD_SCREEN = { isChildScreen: true };
 /** Before sign-in no child's settings apply. */
@@ -14,6 +16,19 @@ test('sign-in', async ({ device, captureScreen }) => {
   await device.getButton('시작하기').tap();
   await expect(device.page.getByRole('alert')).toBeVisible();
   await captureScreen(device, 'sign-in-offline', NO_PROFILE);
+});
+
+test('refused sign-in', async ({ device, captureScreen }) => {
+  const alert = device.page.getByRole('alert');
+  await submitCode(device, '00000000');
+  await expect(alert).toContainText('찾을 수 없어요');
+  await captureScreen(device, 'sign-in-unknown-code', NO_PROFILE);
+
+  await answerSignInWith(device, 429, { 'Retry-After': '600' });
+  await device.restart();
+  await submitCode(device, '00000000');
+  await expect(alert).toContainText('10분 뒤에');
+  await captureScreen(device, 'sign-in-rate-limited', NO_PROFILE);
 });
 
 test('today with a plan', async ({ device, center, api, captureScreen }) => {
@@ -74,4 +89,20 @@ test('today under switch scanning', async ({
   await device.signIn(student);
   await expect(device.page.getByTestId('scan-ring')).toBeVisible();
   await captureScreen(device, 'today-scanning', CHILD_SCREEN);
+});
+
+test('the long-press ring', async ({ device, center, api }, testInfo) => {
+  const { page } = device;
+  await api.updateSettings(center.student, {
+    access: 'longPress',
+    dwellMs: 3000,
+  });
+  await device.signIn(center.student);
+  await device.getButton('수 놀이').hover();
+  await page.mouse.down();
+  await expect(page.getByTestId('hold-ring')).toBeVisible();
+  // The ring never settles, and the free play capture already checks this screen.
+  await page.screenshot({
+    path: getScreenshotPath(`${testInfo.project.name}/today-long-press`),
+  });
 });

@@ -65,6 +65,7 @@ test.describe('a new class', () => {
     ]);
     await openTeacherHome(device, center.teacher);
     await startSession(device, center.student);
+    await expect(getVisibleText(device, /여기에 모여요/)).toBeVisible();
     await captureScreen(device, 'session-started');
     await device.getButton('지난 수업 보기').tap();
     await expect(
@@ -75,6 +76,8 @@ test.describe('a new class', () => {
     await device.getButton('아이 화면으로').tap();
     await device.selectTarget(new RegExp(MATCH_ACTIVITY.title));
     const player = createPlayer(device);
+    await player.waitForChoices();
+    await captureScreen(device, 'player-guide', { isChildScreen: true });
     await player.finishRun(player.answerCorrectly);
     await openAdultArea(device);
     await captureScreen(device, 'teacher-home-in-session');

@@ -7,6 +7,9 @@ const SCREENSHOT_STYLE = '#preview-caption { display: none }';
 const MAX_SCREENSHOT_HEIGHT = 6000;
 const SETTLE_ATTEMPT_COUNT = 6;
 
+export const getScreenshotPath = name =>
+  path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`);
+
 function takeScreenshot(page, filePath) {
   return page.screenshot({ path: filePath, style: SCREENSHOT_STYLE });
 }
@@ -41,10 +44,7 @@ function getScrollOverflow() {
 export async function saveScreenshot(page, name, options) {
   async function captureViewport(fileName) {
     await waitUntilSettled(page);
-    await takeScreenshot(
-      page,
-      path.join(ROOT_DIRECTORY, 'screenshots', `${fileName}.png`),
-    );
+    await takeScreenshot(page, getScreenshotPath(fileName));
     return findScreenProblems(page, options);
   }
 
