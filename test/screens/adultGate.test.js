@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { createFakePhotoPicker } from '../fakes/photoPicker';
 import { createFakeServer } from '../fakes/server';
 import { startFakeClock } from '../support/fakeClock';
+import { typeText } from '../support/mediaScreens';
 import {
   answerGate,
   findText,
@@ -78,6 +79,32 @@ it('returns to the covered screen after a correct answer', async () => {
   await answerGate();
   expect(await findText('이름을 묻지 않아요')).toBeOnTheScreen();
 });
+
+it.each([
+  ['returns to a list', '일과표', '일과 추가'],
+  ['opens another editor', '순서', '순서 추가'],
+])(
+  'stays locked when a save that %s ends behind it',
+  async (_, tab, addLabel) => {
+    const { services } = await renderStudentApp();
+    await openAdultArea();
+    for (const label of ['일과 꾸미기', tab, addLabel, '그림 고르기']) {
+      await pressControl(label);
+    }
+    await typeText('낱말로 찾기', '바나나');
+    await pressControl('바나나');
+    let finishSave;
+    jest.spyOn(services.records, 'save').mockReturnValueOnce(
+      new Promise(resolve => {
+        finishSave = resolve;
+      }),
+    );
+    await pressControl('저장');
+    await moveToBackground();
+    await act(async () => finishSave({ isStored: true }));
+    expect(queryGate()).toBeOnTheScreen();
+  },
+);
 
 it('leaves for Today, not for the covered screen, without an answer', async () => {
   await renderStudentApp();

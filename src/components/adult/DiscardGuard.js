@@ -3,10 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Dialog from './Dialog';
 
-/** Leaves a guarded screen without a question, once its changes are saved. */
-export function leaveAfterSave(navigation) {
-  navigation.dispatch({ type: 'GO_BACK', payload: { isSaved: true } });
-}
+/** The navigation action that leaves a guarded screen without a question. */
+export const BACK_AFTER_SAVE = { type: 'GO_BACK', payload: { isSaved: true } };
 
 /** While `hasChanges`, asks before Back or an edge swipe leaves the screen. */
 export default function DiscardGuard({ hasChanges }) {

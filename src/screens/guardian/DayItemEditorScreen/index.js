@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -22,7 +23,7 @@ import { ROUTES } from '../../../navigation/routeNames';
 import { saveItems, selectScheduleItems } from '../../../state/schedule';
 
 /** Edits the item `itemId`, or adds one of `kind` (under the task `parentId`). */
-export default function DayItemEditorScreen({ navigation, route }) {
+export default function DayItemEditorScreen({ route }) {
   const { studentId, kind, parentId, itemId } = route.params;
   const { t } = useTranslation();
   const student = useStudent(studentId);
@@ -64,8 +65,10 @@ export default function DayItemEditorScreen({ navigation, route }) {
       showToast(t('dayEditor.item.labelRequired'), 'error');
       return;
     }
-    const openSteps = () =>
-      navigation.replace(ROUTES.dayTaskEditor, { studentId, itemId: item.id });
+    const openSteps = StackActions.replace(ROUTES.dayTaskEditor, {
+      studentId,
+      itemId: item.id,
+    });
     submitForm(
       saveItems(studentId, [item]),
       t('dayEditor.item.saved'),
