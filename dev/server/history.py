@@ -22,6 +22,8 @@ RUNS_PER_DAY = 3
 LEVEL_WINDOW_SIZE = 10
 WEEKDAY_ATTENDANCE = 0.88
 WEEKEND_ATTENDANCE = 0.2
+# A child does better in the activities that they pick.
+FREE_PLAY_BONUS = 0.2
 # Tuesday and Thursday.
 SESSION_WEEKDAYS = (1, 3)
 ITEM_DURATION = timedelta(seconds=25)
@@ -67,6 +69,7 @@ class HistorySimulator:
         learner = self.learner
         planned_ids = {*learner.activity_ids[:RUNS_PER_DAY], *dict(DEFAULT_PLAN)}
         unplanned_ids = [item for item in learner.activity_ids if item not in planned_ids]
+        self.success_rate += FREE_PLAY_BONUS
         for index, activity_id in zip(range(RUNS_PER_DAY), cycle(unplanned_ids)):
             started_at = get_local_time(today, 0) + index * RUN_INTERVAL
             self.simulate_run(activity_id, started_at, "solo")

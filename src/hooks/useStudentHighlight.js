@@ -7,6 +7,13 @@ import { useHistory } from './useHistory';
 /** Exceeds the side-bias window, which skips trials with no selection. */
 const TRIAL_QUERY_LIMIT = 30;
 const RUN_QUERY_LIMIT = 30;
+/** These highlights would be wrong for a history that has only partly arrived. */
+const HISTORY_KINDS = [
+  'sideBias',
+  'playedYesterday',
+  'playedEarlier',
+  'noRuns',
+];
 
 /** Returns one line about the recent history of `studentId`, whose `plan` is that of `date`. */
 export function useStudentHighlight(studentId, plan, date) {
@@ -28,7 +35,7 @@ export function useStudentHighlight(studentId, plan, date) {
     date,
   });
   const activity = useActivity(activityId, studentId);
-  if (kind === 'noRuns' && !runs.isComplete) {
+  if (HISTORY_KINDS.includes(kind) && !runs.isComplete) {
     return t('teacher.highlights.pending');
   }
   return t(`teacher.highlights.${kind}`, {

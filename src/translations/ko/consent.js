@@ -38,7 +38,6 @@ export default {
     },
   ],
   grant: '보호자로서 동의해요',
-  granted: '동의했어요',
   withdraw: {
     action: '동의 거두기',
     title: '동의를 거두고 모두 지울까요?',

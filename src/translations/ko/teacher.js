@@ -24,8 +24,8 @@ export default {
     pending: '기록을 불러오는 중이에요',
     sideBias:
       '$t(reports.sideBias.positions.{{positionIndex}}) 자리를 자주 골라요',
-    levelUp: '{{activity}} {{level}}단계로 올랐어요',
-    levelDown: '{{activity}} {{level}}단계로 낮췄어요',
+    levelUp: '{{level}}단계로 올랐어요: {{activity}}',
+    levelDown: '{{level}}단계로 낮췄어요: {{activity}}',
     planDone: '오늘 과제를 모두 마쳤어요',
     homeworkDone: '숙제를 모두 마쳤어요',
     playedToday: '오늘 한 활동: {{activity}}',

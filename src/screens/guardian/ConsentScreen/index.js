@@ -30,7 +30,7 @@ export default function ConsentScreen({ route }) {
     setWithdrawing(false);
     saveWithToast(
       setConsent(studentId, isGranted),
-      t(isGranted ? 'consent.granted' : 'consent.withdrawn'),
+      isGranted ? null : t('consent.withdrawn'),
     );
   }
 
