@@ -68,7 +68,12 @@ export function createSpeechService(device) {
       return;
     }
     try {
-      if (isEngineBusy) await stopEngine();
+      if (isEngineBusy) {
+        // The engine keeps the order, and its reply would arrive after the tap's re-render.
+        // One microtask lets a call from the same event replace this utterance.
+        stopEngine();
+        await Promise.resolve();
+      }
       if (engineRate !== utterance.rate) await setEngineRate(utterance.rate);
       if (utterance !== current) return;
       isEngineBusy = true;
