@@ -18,7 +18,12 @@ export function createProfileServices(options) {
 
   /** Publishes inside the read, so that no later change can precede the snapshot. */
   async function publishSnapshot(context) {
-    const { students, status } = await sync.load(context);
+    const [{ students, status }, preferences, mediaStatuses] =
+      await Promise.all([
+        sync.load(context),
+        records.readPreferences(context),
+        media.readStatuses(context),
+      ]);
     const studentIds =
       profile.role === 'student' ? [profile.id] : students.map(({ id }) => id);
     const snapshot = {
@@ -27,8 +32,8 @@ export function createProfileServices(options) {
       syncStatus: status,
       needsSignIn: session.needsSignIn(),
       changes: await records.listRecent(context, studentIds),
-      preferences: await records.readPreferences(context),
-      mediaStatuses: await media.readStatuses(context),
+      preferences,
+      mediaStatuses,
     };
     session.open();
     session.emit('profileOpened', snapshot);
