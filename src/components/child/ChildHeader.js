@@ -31,7 +31,8 @@ export default function ChildHeader({
       <Text
         role="heading"
         variant={isTyped ? 'title' : 'childTitle'}
-        numberOfLines={1}
+        numberOfLines={isTyped ? 2 : 1}
+        fitHeight={isTyped ? CHILD_TARGET_SIZE : undefined}
         fitWidth={
           width - 2 * (PAGE_MARGIN + GAP) - CHILD_TARGET_SIZE - accessoryWidth
         }

@@ -9,7 +9,7 @@ import Text from '../Text';
 
 /**
  * A child's wide control: `pictureId` or `icon`, then its label; given both, the icon trails.
- * `variant` is primary or card.
+ * `variant` is primary or card. With `labelWidth`, the label shrinks to one line of that width.
  */
 export default function PillButton({
   label,
@@ -17,6 +17,7 @@ export default function PillButton({
   icon,
   variant = 'primary',
   isCompact = false,
+  labelWidth,
   style,
   ...selectableProps
 }) {
@@ -45,6 +46,8 @@ export default function PillButton({
         size={21}
         maxScale={isCompact ? 1.1 : 1.4}
         color={color}
+        fitWidth={labelWidth}
+        numberOfLines={labelWidth && 1}
         style={styles.label}
       >
         {label}

@@ -15,7 +15,7 @@ import { CHILD_TARGET_SIZE, RADII } from '../../../../theme';
 export const OPTIONS_PANEL_ID = 'options';
 
 const SINGLE_ROW_WIDTH = 640;
-const LABEL_WIDTH = 58;
+const LABEL_WIDTH = 52;
 
 const CategoryButton = memo(function CategoryButton({
   id,

@@ -13,6 +13,8 @@ import { CHILD_TARGET_SIZE } from '../../../../theme';
 const WIDE_WIDTH = 640;
 const TALL_HEIGHT = 740;
 const PAGER_HEIGHT = CHILD_TARGET_SIZE + BOARD_GAP;
+/** The page buttons, and the subcategory button's picture, icon and padding. */
+const PAGER_CONTROLS_WIDTH = 2 * (CHILD_TARGET_SIZE + BOARD_GAP) + 94;
 
 /** The grid depends on the window alone, so that a word is always found at the same position. */
 function getGridShape({ width, height }) {
@@ -93,6 +95,7 @@ function WordPages({ board, categoryId, size, onSelect }) {
           icon="grid"
           variant="card"
           isCompact
+          labelWidth={size.width - PAGER_CONTROLS_WIDTH}
           scanGroup="pager"
           onSelect={openSubcategoryPicker}
           style={styles.subcategory}
