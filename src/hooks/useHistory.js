@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useServices } from './useServices';
 
@@ -13,15 +13,14 @@ export function useHistory(query) {
   const { records, sync } = useServices();
   const queryKey = JSON.stringify(query);
   const [result, setResult] = useState(null);
-  // A covered screen keeps its result, and reads again when it returns.
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
 
   useEffect(() => {
-    if (!isFocused) return undefined;
     const currentQuery = JSON.parse(queryKey);
     let isActive = true;
     let isReading = false;
-    let isStale = false;
+    let isStale = true;
+    let hasFailed = false;
 
     async function readHistory() {
       const isComplete = sync.hasPulledHistory(currentQuery.studentId);
@@ -33,26 +32,35 @@ export function useHistory(query) {
       }
     }
 
-    // Changes that arrive during a read cause one more read, not one each.
+    // Changes during a read, or while the screen is covered, cause one more read, not one each.
     async function refreshHistory() {
-      isStale = true;
       if (isReading) return;
       isReading = true;
-      while (isStale && isActive) {
+      while (isStale && isActive && navigation.isFocused()) {
         isStale = false;
         const history = await readHistory();
+        hasFailed = history.status === 'failed';
         if (isActive) setResult({ queryKey, history });
       }
       isReading = false;
     }
 
     refreshHistory();
-    const unsubscribe = records.subscribe(refreshHistory);
+    const unsubscribers = [
+      records.subscribe(() => {
+        isStale = true;
+        refreshHistory();
+      }),
+      navigation.addListener('focus', () => {
+        isStale ||= hasFailed;
+        refreshHistory();
+      }),
+    ];
     return () => {
       isActive = false;
-      unsubscribe();
+      unsubscribers.forEach(unsubscribe => unsubscribe());
     };
-  }, [records, sync, queryKey, isFocused]);
+  }, [records, sync, navigation, queryKey]);
 
   return result?.queryKey === queryKey ? result.history : LOADING;
 }
