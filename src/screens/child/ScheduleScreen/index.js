@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AllDoneCard from '../../../components/child/AllDoneCard';
@@ -37,7 +36,6 @@ function getLayout({ width, height }) {
 export default function ScheduleScreen() {
   const { t } = useTranslation();
   const { openScreen } = useChildNavigation();
-  const isFocused = useIsFocused();
   const schedule = useDaySchedule();
 
   function renderStage(size) {
@@ -60,12 +58,8 @@ export default function ScheduleScreen() {
         ) : (
           <AllDoneCard message={t('day.schedule.allDone')} {...panels} />
         )}
-        {/* The key opens the current step's page on each return and each new day. */}
-        <StepList
-          key={`${schedule.date}:${isFocused}`}
-          schedule={schedule}
-          {...list}
-        />
+        {/* The key opens the current step's page on each new day. */}
+        <StepList key={schedule.date} schedule={schedule} {...list} />
       </View>
     );
   }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pager from '../../../../components/child/Pager';
 import { useStepToggle } from '../../../../hooks/useDaySchedule';
@@ -15,9 +16,16 @@ const MAX_DOT_COUNT = 4;
 export default function StepList({ schedule, width, height }) {
   const { steps, now } = schedule;
   const toggleStep = useStepToggle(schedule);
-  const [anchorIndex, setAnchorIndex] = useState(() =>
-    now ? steps.indexOf(now) : steps.length - 1,
+  const navigation = useNavigation();
+  const currentIndex = now ? steps.indexOf(now) : steps.length - 1;
+  const [anchorIndex, setAnchorIndex] = useState(currentIndex);
+
+  // Each return to the screen opens the current step's page.
+  useEffect(
+    () => navigation.addListener('focus', () => setAnchorIndex(currentIndex)),
+    [navigation, currentIndex],
   );
+
   const rowsHeight = height - CHILD_TARGET_SIZE;
   const pageSize = Math.max(1, Math.floor(rowsHeight / (MIN_ROW_HEIGHT + GAP)));
   const rowHeight = Math.min(rowsHeight / pageSize - GAP, MAX_ROW_HEIGHT);
