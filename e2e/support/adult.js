@@ -2,12 +2,16 @@ import { expect } from '@playwright/test';
 
 export const getGateProblem = device => device.page.getByText(/^\d \+ \d =$/);
 
-/** Answers the gate's problem with its sum plus `offset`. */
-export async function answerGate(device, offset = 0) {
+/** Types the sum of the gate's problem plus `offset`. */
+export async function enterGateAnswer(device, offset = 0) {
   const [left, right] = (await getGateProblem(device).textContent()).match(
     /\d/g,
   );
   await device.enterDigits(Number(left) + Number(right) + offset);
+}
+
+export async function answerGate(device, offset) {
+  await enterGateAnswer(device, offset);
   await device.getButton('확인').tap();
 }
 
