@@ -26,7 +26,7 @@ const createWordRecord = (student, fields) => ({
   ...fields,
 });
 
-test('acceptance 11: a low-tech board previews and prints as one A4 page', async ({
+test('acceptance check 11: a low-tech board previews and prints as one A4 page', async ({
   device,
   center,
   renderPdf,

@@ -1,3 +1,5 @@
+import { compareByOrder } from './lists';
+
 export const ASSIGNMENT_STATUSES = ['pending', 'inProgress', 'done'];
 
 const getStatusIndex = ({ status }) => ASSIGNMENT_STATUSES.indexOf(status);
@@ -32,9 +34,7 @@ export function getDailyPlan(assignments, date) {
     )
     .sort(
       (a, b) =>
-        Number(b.isHomework) - Number(a.isHomework) ||
-        a.order - b.order ||
-        (a.id < b.id ? -1 : 1),
+        Number(b.isHomework) - Number(a.isHomework) || compareByOrder(a, b),
     );
 }
 

@@ -15,3 +15,13 @@ export function toggleGroup(values, group) {
     ? values.filter(value => !group.includes(value))
     : [...new Set([...values, ...group])];
 }
+
+/** Returns the `order` that puts a new record after `records`. */
+export function getNextOrder(records) {
+  return Math.max(-1, ...records.map(({ order }) => order)) + 1;
+}
+
+/** Compares records by `order`, then by id, so that every device sorts them alike. */
+export function compareByOrder(first, second) {
+  return first.order - second.order || (first.id < second.id ? -1 : 1);
+}

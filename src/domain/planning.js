@@ -1,4 +1,5 @@
 import { getDailyPlan } from './assignments';
+import { getNextOrder } from './lists';
 import { addDays, DAYS_PER_WEEK, listWeekDates } from './weeks';
 
 /**
@@ -7,7 +8,7 @@ import { addDays, DAYS_PER_WEEK, listWeekDates } from './weeks';
  */
 
 function appendToPlan(plan, { studentId, date, items }) {
-  const firstOrder = Math.max(-1, ...plan.map(({ order }) => order)) + 1;
+  const firstOrder = getNextOrder(plan);
   const plannedIds = plan.map(({ activityId }) => activityId);
   return items
     .filter(

@@ -1,3 +1,4 @@
+import { compareByOrder } from './lists';
 import { rotatePoint } from './sceneLayout';
 import { normalizeTypedText } from './typedText';
 
@@ -11,8 +12,6 @@ export const EMPTY_SCENE = {
   rotation: 0,
   hotspots: [],
 };
-
-const compareByOrder = (a, b) => a.order - b.order || a.id.localeCompare(b.id);
 
 /** Returns the `scenes` records in order, each with its `hotspots` from the `boardTiles` records. */
 export function attachHotspots(scenes, tiles) {

@@ -2,6 +2,7 @@
  * An item is a `scheduleItems` record, or a built-in one that was never edited, plus
  * `builtInId` (null for an adult's own item) and `isTyped` (it has an adult's text).
  */
+import { compareByOrder } from './lists';
 import { createPictureRef } from './mediaRefs';
 import { normalizeTypedText } from './typedText';
 
@@ -34,9 +35,6 @@ export function createBuiltInItems(kind, entries, { taskId } = {}) {
   }));
 }
 
-const compareItems = (left, right) =>
-  left.order - right.order || (left.id < right.id ? -1 : 1);
-
 /** Returns all items in order, hidden ones included. A record replaces the built-in item with its id. */
 export function mergeItems(builtInItems, records) {
   const itemsById = new Map(builtInItems.map(item => [item.id, item]));
@@ -54,7 +52,7 @@ export function mergeItems(builtInItems, records) {
         (record.spokenText ?? null) !== builtIn.spokenText,
     });
   }
-  return [...itemsById.values()].sort(compareItems);
+  return [...itemsById.values()].sort(compareByOrder);
 }
 
 /** The items of one list, hidden ones included. `parentId` names the task of a `taskStep` list. */
@@ -69,10 +67,6 @@ export function listVisibleItems(items, kind, parentId) {
 }
 
 export const getSpokenText = item => item.spokenText || item.label;
-
-export function getNextOrder(siblings) {
-  return Math.max(-1, ...siblings.map(item => item.order)) + 1;
-}
 
 /**
  * Moves a visible item by `offset` (-1 or 1) among the visible `siblings`, and returns

@@ -1,4 +1,5 @@
 import { createSlice, weakMapMemoize } from '@reduxjs/toolkit';
+import { getNextOrder } from '../domain/lists';
 import { mergeLocalEdit } from '../domain/merge';
 import { isHistoryType, RECORD_TYPES } from '../domain/recordTypes';
 import { selectActiveStudentId } from './account';
@@ -68,10 +69,7 @@ export function selectRecord(
 
 /** The `order` that puts a new record of `type` last. */
 export function selectNextOrder(state, type, studentId) {
-  const orders = selectRecords(state, type, studentId).map(
-    ({ order }) => order,
-  );
-  return Math.max(-1, ...orders) + 1;
+  return getNextOrder(selectRecords(state, type, studentId));
 }
 
 function assertValidChange({ type, record }) {

@@ -54,10 +54,14 @@ async function openAnalysis() {
   return app;
 }
 
-it('shows the chart and the disclaimer in Analysis', async () => {
+it('shows the chart in Analysis', async () => {
+  await openAnalysis();
+  expect(await screen.findByLabelText(/이번 주 4회 중 75%$/)).toBeTruthy();
+});
+
+it('ends Analysis with the disclaimer', async () => {
   await openAnalysis();
   expect(await findText(DISCLAIMER)).toBeTruthy();
-  expect(screen.getByLabelText(/이번 주 4회 중 75%$/)).toBeTruthy();
 });
 
 it('restarts the recent rate when a teacher sets a level', async () => {

@@ -46,16 +46,20 @@ it('offers to link students when the teacher has none', async () => {
   expect(await findButton('학생 연결하기')).toBeOnTheScreen();
 });
 
-it("shows a student's progress and side bias on Teacher Home", async () => {
+it("shows a student's progress on Teacher Home", async () => {
   await renderTeacherHome(studentId => [
     createAssignment(studentId, { status: 'done' }),
-    ...Array.from({ length: 20 }, () =>
+  ]);
+  expect(await findButton(/1개 중 1개 완료/)).toBeOnTheScreen();
+});
+
+it("shows a student's side bias on Teacher Home", async () => {
+  await renderTeacherHome(studentId =>
+    Array.from({ length: 20 }, () =>
       createTrialChange(studentId, { firstSelectedIndex: 2 }),
     ),
-  ]);
-  expect(
-    await findButton(/1개 중 1개 완료, 세 번째 자리를 자주 골라요/),
-  ).toBeOnTheScreen();
+  );
+  expect(await findButton(/세 번째 자리를 자주 골라요/)).toBeOnTheScreen();
 });
 
 it('starts a session with guide mode on', async () => {

@@ -36,9 +36,13 @@ const typeNotes = notes =>
   app.dispatch(saveSessionNotes(app.select(selectActiveSession), notes));
 
 describe('sessions', () => {
-  it('activates the student and guide mode at the start', async () => {
+  it('activates the student at the start', async () => {
     await app.dispatch(startSession(second.id));
     expect(app.select(selectActiveStudentId)).toBe(second.id);
+  });
+
+  it('turns guide mode on at the start', async () => {
+    await app.dispatch(startSession(second.id));
     expect(app.select(selectIsGuideMode)).toBe(true);
   });
 

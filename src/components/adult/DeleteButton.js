@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Dialog from './Dialog';
 import IconButton from './IconButton';
 
-/** A bin that calls `onDelete` once the adult has confirmed `message`. */
+/** An icon button that calls `onDelete` once the adult has confirmed `message`. */
 export default function DeleteButton({ message, onDelete, ...buttonProps }) {
   const { t } = useTranslation();
   const [isConfirming, setConfirming] = useState(false);

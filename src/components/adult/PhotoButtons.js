@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMediaConsent } from '../../hooks/useMediaConsent';
 import { usePhotoImport } from '../../hooks/usePhotoImport';
 import Button from './Button';
+import ButtonRow from './ButtonRow';
 import { ConsentNotice, MediaErrorNotice } from './MediaNotices';
 
 const SOURCES = [
@@ -20,7 +21,7 @@ export default function PhotoButtons({ studentId, onImport }) {
   );
   return (
     <View style={styles.group}>
-      <View style={styles.buttons}>
+      <ButtonRow>
         {SOURCES.map(({ source, icon }) => (
           <Button
             key={source}
@@ -31,10 +32,9 @@ export default function PhotoButtons({ studentId, onImport }) {
             isBusy={busySource === source}
             disabled={!hasConsent || busySource !== null}
             onPress={() => importPhoto(source)}
-            style={styles.button}
           />
         ))}
-      </View>
+      </ButtonRow>
       {!hasConsent && <ConsentNotice studentId={studentId} mediaKind="photo" />}
       {hasConsent && errorKind && (
         <MediaErrorNotice mediaKind="photo" errorKind={errorKind} />
@@ -45,6 +45,4 @@ export default function PhotoButtons({ studentId, onImport }) {
 
 const styles = StyleSheet.create({
   group: { gap: 10 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1 },
 });

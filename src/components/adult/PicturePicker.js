@@ -1,7 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { createPictureLibrary } from '../../content/library';
 import { useMediaCleanup } from '../../hooks/useMediaCleanup';
 import { useStyles } from '../../hooks/useTheme';
 import { RADII } from '../../theme';
@@ -10,38 +9,17 @@ import Picture from '../Picture';
 import Text from '../Text';
 import Button from './Button';
 import FieldError from './FieldError';
-import LibrarySheet from './Library/LibrarySheet';
 import PhotoButtons from './PhotoButtons';
+import PictureSheet from './PictureSheet';
 
 const PICTURE_SIZE = 80;
-
-/** The picture library alone, shown while it is mounted. `onSelect` receives `{imageRef, label}`. */
-export function PictureSheet({ value, onSelect, onClose }) {
-  const { t } = useTranslation();
-  const categories = useMemo(() => createPictureLibrary(), []);
-  return (
-    <LibrarySheet
-      title={t('media.picture.choose')}
-      categories={categories}
-      getTileProps={({ imageRef }) => ({ isSelected: imageRef === value })}
-      onSelect={onSelect}
-      onClose={onClose}
-    />
-  );
-}
 
 /**
  * A form field for an `imageRef`: a library picture or, under consent, a photo. It calls
  * `onChange(imageRef, libraryLabel)`. Keep it mounted until the record is saved: on
  * unmount it deletes every photo that it has held and no record refers to.
  */
-export default function PicturePicker({
-  studentId,
-  label,
-  value,
-  error,
-  onChange,
-}) {
+export default function PicturePicker({ studentId, value, error, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const [isOpen, setOpen] = useState(false);
@@ -54,7 +32,7 @@ export default function PicturePicker({
 
   return (
     <View style={styles.field}>
-      <Text variant="bodyStrong">{label ?? t('media.picture.label')}</Text>
+      <Text variant="bodyStrong">{t('media.picture.label')}</Text>
       <View style={styles.row}>
         <View
           testID="current-picture"

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../hooks/useTheme';
 
-/** Grey rows that stand for a list while it loads. */
+/** Placeholder rows for a list that is loading. */
 export default function SkeletonRows({ rowCount = 3 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);

@@ -8,13 +8,7 @@ import Text from '../Text';
 const COUNTER_THRESHOLD = 0.8;
 
 /** A labelled text input with its `error` or `hint` underneath. */
-export default function TextField({
-  label,
-  hint,
-  error,
-  onBlur,
-  ...inputProps
-}) {
+export default function TextField({ label, hint, error, ...inputProps }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setFocused] = useState(false);
@@ -27,10 +21,7 @@ export default function TextField({
         allowFontScaling={false}
         placeholderTextColor={colors.textSecondary}
         onFocus={() => setFocused(true)}
-        onBlur={event => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
+        onBlur={() => setFocused(false)}
         style={[
           styles.input,
           multiline && styles.multiline,

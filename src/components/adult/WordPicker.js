@@ -17,7 +17,6 @@ const TILE_WIDTH = 74;
  * lexeme ids, or the entry ids of `categories` (see content/library.js).
  */
 export default function WordPicker({
-  label,
   value,
   maxCount,
   categories,
@@ -51,7 +50,7 @@ export default function WordPicker({
   return (
     <View style={styles.field}>
       <View style={styles.heading}>
-        <Text variant="bodyStrong">{label ?? t('media.words.label')}</Text>
+        <Text variant="bodyStrong">{t('media.words.label')}</Text>
         <Text
           variant="bodyStrong"
           color="primary"

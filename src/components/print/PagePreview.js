@@ -8,7 +8,7 @@ import Button from '../adult/Button';
 import Card from '../adult/Card';
 import EmptyState from '../adult/EmptyState';
 import Notice from '../adult/Notice';
-import Text from '../Text';
+import SectionLabel from '../adult/SectionLabel';
 
 const MAX_PAPER_WIDTH = 440;
 
@@ -63,9 +63,7 @@ export default function PagePreview({ status, printDocument, retry, action }) {
         <Notice tone="warning" message={t('print.missingPhoto')} />
       )}
       <View style={styles.heading}>
-        <Text role="heading" variant="label" size={15} color="textSecondary">
-          {t('print.paperSize')}
-        </Text>
+        <SectionLabel title={t('print.paperSize')} />
         {action}
       </View>
       <Paper html={printDocument?.html} />
@@ -86,7 +84,6 @@ const createStyles = ({ surface }) =>
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
-      paddingLeft: 6,
     },
     paper: surface,
     page: {

@@ -1,6 +1,6 @@
 import { getIndependenceRate, isValidTrial } from '../difficulty';
 
-export const PROMPT_LEVELS = [0, 1, 2, 3];
+const PROMPT_LEVELS = [0, 1, 2, 3];
 export const SPEECH_OBSERVATIONS = [
   'accurate',
   'approximate',

@@ -65,7 +65,7 @@ export default {
     practiceDone: '설정으로 돌아가기',
   },
   speech: {
-    title: '말소리',
+    title: '음성',
     speechRate: '말하는 속도',
     register: '의사소통판 말투',
     options: {

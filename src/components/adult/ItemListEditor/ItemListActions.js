@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useScheduleItems } from '../../../hooks/useScheduleItems';
 import { ROUTES } from '../../../navigation/routeNames';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 
 const PRINTABLE_KINDS = ['schedule', 'taskStep', 'safety'];
 
@@ -14,7 +14,7 @@ export default function ItemListActions({ studentId, kind, parentId }) {
   const items = useScheduleItems(kind, { parentId, studentId });
   const params = { studentId, kind, parentId };
   return (
-    <View style={styles.actions}>
+    <ButtonRow>
       {PRINTABLE_KINDS.includes(kind) && (
         <Button
           variant="outline"
@@ -22,20 +22,13 @@ export default function ItemListActions({ studentId, kind, parentId }) {
           label={t('dayEditor.print.action')}
           disabled={items.length === 0}
           onPress={() => navigation.navigate(ROUTES.dayPrint, params)}
-          style={styles.button}
         />
       )}
       <Button
         icon="add"
         label={t(`dayEditor.kinds.${kind}.add`)}
         onPress={() => navigation.navigate(ROUTES.dayItemEditor, params)}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  button: { flexGrow: 1 },
-});

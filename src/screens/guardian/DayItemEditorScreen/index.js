@@ -14,8 +14,9 @@ import {
   MAX_LABEL_LENGTH,
   MAX_SPOKEN_TEXT_LENGTH,
 } from '../../../config/limits';
+import { getNextOrder } from '../../../domain/lists';
 import { isMediaRef } from '../../../domain/mediaRefs';
-import { getNextOrder, listSiblings } from '../../../domain/scheduleItems';
+import { listSiblings } from '../../../domain/scheduleItems';
 import { useConsentWithdrawal } from '../../../hooks/useConsentWithdrawal';
 import { useServices } from '../../../hooks/useServices';
 import { useStudent } from '../../../hooks/useStudent';
@@ -34,7 +35,7 @@ export default function DayItemEditorScreen({ route }) {
   const [newId] = useState(createId);
   // Only changed fields are kept, so a reorder that arrives meanwhile survives the save.
   const [changes, setChanges] = useState({});
-  const [isSubmitted, setSubmitted] = useState(false);
+  const [showsErrors, setShowsErrors] = useState(false);
   // An item that another device deleted meanwhile is saved under a new id.
   const item = {
     ...(items.find(({ id }) => id === itemId) ?? {
@@ -56,7 +57,7 @@ export default function DayItemEditorScreen({ route }) {
   });
 
   function saveItem() {
-    setSubmitted(true);
+    setShowsErrors(true);
     if (!item.imageRef) {
       return;
     }
@@ -77,7 +78,7 @@ export default function DayItemEditorScreen({ route }) {
   }
 
   const getError = (isMissing, key) =>
-    isSubmitted && isMissing ? t(`dayEditor.item.${key}`) : undefined;
+    showsErrors && isMissing ? t(`dayEditor.item.${key}`) : undefined;
 
   return (
     <AdultScreen

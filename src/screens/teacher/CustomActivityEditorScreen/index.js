@@ -50,12 +50,12 @@ export default function CustomActivityEditorScreen({ route }) {
   const removedStudentIds = useLinkedStudentIds(
     stored ? initialDraft.studentIds : [],
   ).filter(id => !draft.studentIds.includes(id));
-  const [hasSubmitted, setSubmitted] = useState(false);
+  const [showsErrors, setShowsErrors] = useState(false);
   const invalidFields = listInvalidFields(draft, getSpokenForm);
 
   function submitDraft() {
     if (invalidFields.length > 0) {
-      setSubmitted(true);
+      setShowsErrors(true);
       showToast(t('customActivity.invalid'), 'info');
       return;
     }
@@ -101,7 +101,7 @@ export default function CustomActivityEditorScreen({ route }) {
         <ActivityFields
           draft={draft}
           removedStudentIds={removedStudentIds}
-          invalidFields={hasSubmitted ? invalidFields : []}
+          invalidFields={showsErrors ? invalidFields : []}
           onChange={patch => setFields(current => ({ ...current, ...patch }))}
         />
       ) : (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../../components/adult/Button';
 import Card from '../../../../components/adult/Card';
-import { PictureSheet } from '../../../../components/adult/PicturePicker';
+import PictureSheet from '../../../../components/adult/PictureSheet';
 import Touchable from '../../../../components/adult/Touchable';
 import Picture from '../../../../components/Picture';
 import Text from '../../../../components/Text';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../../../components/adult/Button';
+import ButtonRow from '../../../../components/adult/ButtonRow';
 import { useSaveWithToast } from '../../../../components/adult/useSaveWithToast';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
@@ -80,23 +81,21 @@ export default function PairEditor({ studentId }) {
         <Icon name="arrow-forward" color="primary" style={styles.arrow} />
         {renderSlot(1)}
       </View>
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           variant="outline"
           label={t('dayEditor.nowNext.clear')}
           disabled={!entries.some(Boolean)}
           onPress={clearPair}
-          style={styles.action}
         />
         {isActiveChild && (
           <Button
             label={t('dayEditor.nowNext.show')}
             disabled={!hasPair}
             onPress={showToChild}
-            style={styles.action}
           />
         )}
-      </View>
+      </ButtonRow>
       <PairChoices
         studentId={studentId}
         turn={TURNS[slotIndex]}
@@ -109,6 +108,4 @@ export default function PairEditor({ studentId }) {
 const styles = StyleSheet.create({
   slots: { flexDirection: 'row', gap: 6 },
   arrow: { alignSelf: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  action: { flexGrow: 1 },
 });

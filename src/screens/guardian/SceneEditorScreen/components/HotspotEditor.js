@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import Button from '../../../../components/adult/Button';
+import ButtonRow from '../../../../components/adult/ButtonRow';
 import Card from '../../../../components/adult/Card';
 import Text from '../../../../components/Text';
 import {
@@ -84,7 +84,7 @@ export default function HotspotEditor({
             }
           />
         ))}
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             variant="outline"
             isCompact
@@ -92,7 +92,6 @@ export default function HotspotEditor({
             label={t('scenes.editor.addHotspot')}
             disabled={isFull}
             onPress={() => createHotspot(CENTER)}
-            style={styles.button}
           />
           <Button
             variant="outline"
@@ -100,15 +99,9 @@ export default function HotspotEditor({
             icon="refresh"
             label={t('scenes.editor.rotate')}
             onPress={() => onChange(rotateScene)}
-            style={styles.button}
           />
-        </View>
+        </ButtonRow>
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1 },
-});

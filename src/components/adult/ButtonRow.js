@@ -1,0 +1,19 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Buttons that share a row's width, and wrap when their labels do not fit. */
+export default function ButtonRow({ children }) {
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        button => button && <View style={styles.cell}>{button}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});
