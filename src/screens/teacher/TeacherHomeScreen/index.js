@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AdultScreen from '../../../components/adult/AdultScreen';
+import BelowFold from '../../../components/adult/BelowFold';
 import Button from '../../../components/adult/Button';
 import Card from '../../../components/adult/Card';
 import Columns, { Column } from '../../../components/adult/Columns';
@@ -97,22 +98,24 @@ export default function TeacherHomeScreen({ navigation }) {
           )}
         </Column>
       </Columns>
-      <Columns>
-        <Column>
-          <Card isList title={t('teacher.toolsTitle')}>
-            <GuideModeRow />
-            <ListRow
-              icon="color-wand"
-              title={t('customActivity.listTitle')}
-              description={t('customActivity.listHint')}
-              onPress={() => navigation.navigate(ROUTES.customActivityList)}
-            />
-          </Card>
-        </Column>
-        <Column>
-          <DeviceLinks />
-        </Column>
-      </Columns>
+      <BelowFold>
+        <Columns>
+          <Column>
+            <Card isList title={t('teacher.toolsTitle')}>
+              <GuideModeRow />
+              <ListRow
+                icon="color-wand"
+                title={t('customActivity.listTitle')}
+                description={t('customActivity.listHint')}
+                onPress={() => navigation.navigate(ROUTES.customActivityList)}
+              />
+            </Card>
+          </Column>
+          <Column>
+            <DeviceLinks />
+          </Column>
+        </Columns>
+      </BelowFold>
     </AdultScreen>
   );
 }
