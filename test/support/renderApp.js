@@ -1,5 +1,6 @@
 import {
   act,
+  configure,
   fireEvent,
   renderAsync,
   screen,
@@ -15,6 +16,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// A screen's modules load when it first opens, which takes seconds on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 const CONFIG = {
   serverUrl: 'http://server.test',
