@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import {
   findText,
   openAdultArea,
@@ -99,7 +99,9 @@ describe('Sensory breaks', () => {
 
 describe('Day Editor', () => {
   async function renderEditor(...controlNames) {
-    await renderDayTab('일과표');
+    const { device } = await renderDayTab('일과표');
+    // A background sync would update the adult screens outside `act`.
+    await act(async () => device.network.setConnected(false));
     await openAdultArea();
     for (const name of ['일과 꾸미기', ...controlNames]) {
       await pressControl(name);
