@@ -25,7 +25,7 @@ const HOTSPOTS = [
 const openTab = ({ page }, name) =>
   page.getByRole('radio', { name, exact: true }).tap();
 const waitForToast = ({ page }) =>
-  expect(page.getByText(/(동의|저장)했어요\.$/)).toBeHidden();
+  expect(page.getByText(/(동의|저장)했어요$/)).toBeHidden();
 
 test('consent', async ({ device, center, captureScreen }) => {
   await openGuardianTool(device, center.student, '생활 장면');

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
-import { useTheme } from '../../hooks/useTheme';
+import { useStyles } from '../../hooks/useTheme';
 import { RADII } from '../../theme';
 import Notice from './Notice';
 
@@ -11,9 +11,9 @@ export function showToast(message, tone = 'success') {
 }
 
 function ToastCard({ tone, message }) {
-  const { surface } = useTheme();
+  const styles = useStyles(createStyles);
   return message ? (
-    <Notice tone={tone} message={message} style={[surface, styles.card]} />
+    <Notice tone={tone} message={message} style={styles.card} />
   ) : null;
 }
 
@@ -36,6 +36,15 @@ export default function ToastHost() {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { width: '90%', maxWidth: 460, borderRadius: RADII.medium },
-});
+const createStyles = ({ colors, surface }) =>
+  StyleSheet.create({
+    card: {
+      width: '90%',
+      maxWidth: 460,
+      borderRadius: RADII.medium,
+      ...surface,
+      // A toast appears over white cards.
+      borderWidth: 2,
+      borderColor: colors.outline,
+    },
+  });

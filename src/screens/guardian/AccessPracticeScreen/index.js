@@ -66,6 +66,7 @@ export default function AccessPracticeScreen({ navigation, route }) {
           renderItem={renderSample}
           minCellWidth={110}
           minCellHeight={110}
+          maxCellWidth={380}
           maxColumnCount={2}
           maxHeightRatio={1.6}
           isCentered
