@@ -69,6 +69,11 @@ module.exports = {
       [25, 47],
     ].map(([x, y]) => drawDot(x, y, 1.2, COLORS.wood)),
   ),
+  mountain: createSvg(
+    drawPath('M30 63L51 22L70 63Z', COLORS.lime),
+    drawPath('M2 63L28 9L56 63Z', COLORS.green),
+    drawPath('M28 9L37.3 27L32 24L28 30L24 24L19.3 27Z', COLORS.white),
+  ),
   bus: createSvg(
     drawRect(2, 14, 68, 39, COLORS.blue, 6),
     [6, 21, 36].map(x => drawRect(x, 20, 12, 13, COLORS.paleBlue)),

@@ -32,6 +32,19 @@ export function createPictureSprite(pictureId, options = {}) {
   return createSprite(createPictureVisual(pictureId, { isMirrored }), options);
 }
 
+/** The mascot points down at the tiles. A toy on the stage would draw the child's tap away from them. */
+export function createInvitationSprites() {
+  return [
+    createPictureSprite('mascot', { x: 36, y: 58, size: 56, motion: 'sway' }),
+    createPictureSprite('pointing_down', {
+      x: 80,
+      y: 74,
+      size: 42,
+      motion: 'float',
+    }),
+  ];
+}
+
 /** Returns the position of the `index`-th sprite of a scene that fills up evenly. */
 export function getScatterPosition(index, random) {
   const cell = SCATTER_CELLS[index % SCATTER_CELLS.length];

@@ -96,7 +96,7 @@ export default defineSituationActivity({
         ['mirror', '내 얼굴을 비춰 봐요', 'person_boy'],
         ['toilet_paper', '응가를 하고 닦아요', 'toilet'],
         ['nail_clipper', '손톱을 깎아요', 'body_hand'],
-        ['bathtub', '따뜻한 물에 몸을 담가요', 'faucet'],
+        ['bathtub', '따뜻한 물에 몸을 담가요', 'adjective_dirty'],
       ],
     ),
     createNeedLevel(

@@ -12,7 +12,6 @@ const PLAY_ACTIONS = {
   verb_stack: '블록 쌓기',
 };
 const NARRATED_STEP_LIMIT = 3;
-const MAX_ROW_LENGTH = 5;
 /** Both show hands under a tap, so neither is a distractor for the other. */
 const LOOKALIKE_PICTURE_IDS = [
   'step_handwashing_wet',
@@ -64,7 +63,6 @@ function createStripQuestion(target, distractors) {
       steps.map(step =>
         step === answer ? null : createPictureVisual(step.pictureId),
       ),
-      MAX_ROW_LENGTH,
     ),
     narration: steps.map(step => (step === answer ? '여기는?' : step.label)),
     isNarrated: steps.length <= NARRATED_STEP_LIMIT,

@@ -10,6 +10,7 @@ import {
   createShapeLayer,
   createStripVisual,
   createVisual,
+  embedVisual,
   listRange,
   PALETTE,
 } from '../../visuals';
@@ -31,8 +32,10 @@ const ELEMENTS = parseLexemes(
   'apple banana grapes star tree rabbit pig chick whale bus ball hat book flower butterfly duck',
 );
 
-const BLOCK_SIZE = { width: 56, height: 16 };
-const TOWER_HEIGHTS = listRange(4, 6);
+const BLOCK_SIZE = { width: 52, height: 13.5 };
+const TOWER_SPACING = 66;
+const MAX_BLOCK_COUNT = 7;
+const ANSWER_BLOCK_COUNTS = listRange(4, 6);
 
 /** A pattern stays on one row, since wrapping would hide its rhythm. Only the blank has a frame, which leaves the pictures larger. */
 function createPatternStrip(cells) {
@@ -44,7 +47,7 @@ function createTowerVisual(blockCount, color) {
     listRange(0, blockCount - 1).map(index =>
       createShapeLayer('rectangle', {
         ...BLOCK_SIZE,
-        y: 90 - index * BLOCK_SIZE.height,
+        y: 91 - index * BLOCK_SIZE.height,
         radius: 3,
         fill: PALETTE[color],
         stroke: PALETTE.outline,
@@ -85,19 +88,37 @@ function createLevel(description, patterns) {
   };
 }
 
+/** Towers are narrow, so they stand closer together than the cells of a strip. */
+function createStaircaseVisual(towers) {
+  const getCenterX = index => (index + 0.5) * TOWER_SPACING;
+  return createVisual(
+    [
+      ...towers.flatMap((tower, step) =>
+        embedVisual(tower, { x: getCenterX(step), size: 100, step }),
+      ),
+      ...embedVisual(createCardVisual(null), {
+        x: getCenterX(towers.length),
+        y: 67,
+        size: 62,
+      }),
+    ],
+    ((towers.length + 1) * TOWER_SPACING) / 100,
+  );
+}
+
 function createRisingQuestion([color, count], context) {
   const shownCounts = listRange(count - 3, count - 1);
   return {
     key: `${color}:${count}`,
     text: `하나씩 많아져요. ${TEXT}`,
     narration: shownCounts.map(formatNativeNumeral),
-    sample: createPatternStrip(
+    sample: createStaircaseVisual(
       shownCounts.map(value => createTowerVisual(value, color)),
     ),
     answerText: attachCopula(formatCount(count, '개')),
     ...createChoices(
       count,
-      pickNeighborNumbers(count, [1, Math.max(...TOWER_HEIGHTS)], context),
+      pickNeighborNumbers(count, [1, MAX_BLOCK_COUNT], context),
       value =>
         createOption(
           String(value),
@@ -134,7 +155,7 @@ export default defineSequenceActivity({
     createLevel('세 그림이 차례로 나와요.', ['ABCABC', 'ABCABCA']),
     {
       description: '블록이 하나씩 늘어나요.',
-      listTargets: () => listPairs(OBJECT_COLORS, TOWER_HEIGHTS),
+      listTargets: () => listPairs(OBJECT_COLORS, ANSWER_BLOCK_COUNTS),
       createQuestion: createRisingQuestion,
     },
   ],

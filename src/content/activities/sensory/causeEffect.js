@@ -1,4 +1,5 @@
 import {
+  createInvitationSprites,
   createPictureSprite,
   createSparkleSprites,
   createSwarmSprites,
@@ -86,9 +87,7 @@ function createEffectLevel(description, createSegment) {
         context.history.length === 0
           ? {
               backdropId: 'meadow',
-              sprites: [
-                createPictureSprite('gift', { id: 'gift', y: 58, size: 56 }),
-              ],
+              sprites: createInvitationSprites(),
             }
           : {},
       options: context.shuffleForRun(createWordOptions(EFFECTS)),

@@ -1,4 +1,4 @@
-import { createPictureSprite } from '../../play';
+import { createInvitationSprites, createPictureSprite } from '../../play';
 import { createPairVisual } from '../../visuals';
 import { defineExploreActivity } from '../openEndedKinds';
 import {
@@ -38,16 +38,16 @@ function createPercussionOptions() {
   ];
 }
 
-function createOpeningScene({ history }, pictureId) {
+function createOpeningScene({ history }) {
   return history.length === 0
-    ? { backdropId: 'sky', sprites: [createPictureSprite(pictureId)] }
+    ? { backdropId: 'sky', sprites: createInvitationSprites() }
     : {};
 }
 
 function createPercussionTurn(context) {
   return {
     text: '눌러서 소리를 내 봐요',
-    scene: createOpeningScene(context, 'song'),
+    scene: createOpeningScene(context),
     options: createPercussionOptions(),
     respond: ({ label, pictureId, soundIds }) =>
       createResponse({
@@ -78,7 +78,7 @@ function createPercussionTurn(context) {
 function createNoteTurn(context, replaysTune) {
   return {
     text: replaysTune ? '내 노래를 만들어요' : '실로폰을 쳐 봐요',
-    scene: createOpeningScene(context, 'xylophone'),
+    scene: createOpeningScene(context),
     options: createNoteOptions(),
     respond(option) {
       const notes = [...context.history, option];
@@ -113,7 +113,7 @@ function createNoteTurn(context, replaysTune) {
 function createSongTurn(context) {
   return {
     text: '누르면 노래가 이어져요',
-    scene: createOpeningScene(context, 'song'),
+    scene: createOpeningScene(context),
     options: context
       .shuffleForRun(SONGS)
       .map(song => createPictureOption(song.pictureId, song.title, song)),
