@@ -89,14 +89,14 @@ export default defineSituationActivity({
       [
         ['toothbrush', '이를 닦아요', 'body_tooth'],
         ['toothpaste', '칫솔에 쭉 짜요', 'toothbrush'],
-        ['soap', '손에 거품을 내요', 'adjective_dirty'],
+        ['soap', '손에 거품을 내요', 'body_hand'],
         ['towel', '젖은 손을 닦아요', 'step_handwashing_wet'],
         ['shampoo', '머리를 감아요', 'shower'],
         ['comb', '머리를 빗어요', 'person_girl'],
         ['mirror', '내 얼굴을 비춰 봐요', 'person_boy'],
         ['toilet_paper', '응가를 하고 닦아요', 'toilet'],
         ['nail_clipper', '손톱을 깎아요', 'body_hand'],
-        ['bathtub', '따뜻한 물에 몸을 담가요', 'adjective_dirty'],
+        ['bathtub', '따뜻한 물에 몸을 담가요', 'water'],
       ],
     ),
     createNeedLevel(
