@@ -24,8 +24,12 @@ const HOTSPOTS = [
 
 const openTab = ({ page }, name) =>
   page.getByRole('radio', { name, exact: true }).tap();
-const waitForToast = ({ page }) =>
-  expect(page.getByText(/(동의|저장)했어요$/)).toBeHidden();
+
+async function waitForToast({ page }) {
+  const toast = page.getByText(/저장했어요$/);
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
+}
 
 test('consent', async ({ device, center, captureScreen }) => {
   await openGuardianTool(device, center.student, '생활 장면');
