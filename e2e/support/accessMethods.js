@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { REPEAT_INTERVAL_MS } from '../../src/input/timing';
+import { EXIT_GRACE_MS, REPEAT_INTERVAL_MS } from '../../src/input/timing';
 
 /** The ring starts this far outside the target that it marks. */
 const SCAN_RING_TOLERANCE = 8;
@@ -10,33 +10,54 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-async function waitForHoldToComplete(page) {
-  const ring = page.getByTestId('hold-ring');
-  await ring.waitFor();
-  await ring.waitFor({ state: 'detached' });
+/** Runs `startHold`, then waits until the ring has come and gone. Polling could miss a short ring. */
+async function completeHold(page, startHold) {
+  await page.evaluate(() => {
+    let hasAppeared = false;
+    window.isHoldComplete = false;
+    const observer = new MutationObserver(() => {
+      if (document.querySelector('[data-testid="hold-ring"]')) {
+        hasAppeared = true;
+      } else if (hasAppeared) {
+        window.isHoldComplete = true;
+        observer.disconnect();
+      }
+    });
+    observer.observe(document.body, { childList: true, subtree: true });
+  });
+  await startHold();
+  await page.waitForFunction(() => window.isHoldComplete);
+}
+
+async function waitForPageTime(page, durationMs) {
+  const startTime = await page.evaluate(() => Date.now());
+  await page.waitForFunction(time => Date.now() > time, startTime + durationMs);
 }
 
 async function selectByLongPress(page, locator) {
   const point = await getCenter(locator);
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: [point],
-  });
-  await waitForHoldToComplete(page);
+  await completeHold(page, () =>
+    session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [point],
+    }),
+  );
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
   });
   await session.detach();
+  // A shorter lift counts as a tremor within the same contact.
+  await waitForPageTime(page, 2 * EXIT_GRACE_MS);
 }
 
 async function selectByDwell(page, locator) {
   const { x, y } = await getCenter(locator);
-  await page.mouse.move(x, y, { steps: 2 });
-  await waitForHoldToComplete(page);
+  await completeHold(page, () => page.mouse.move(x, y, { steps: 2 }));
   // Dwell re-arms after the pointer leaves, so it rests in the page's corner.
   await page.mouse.move(2, 2);
+  await waitForPageTime(page, 2 * EXIT_GRACE_MS);
 }
 
 /** Waits until a scan ring marks `locator`, and returns how many targets the step has. */
@@ -64,11 +85,7 @@ async function selectBySwitch(page, locator) {
     await expect(page.getByTestId('scan-ring')).toHaveCount(1);
     await waitForScanStep(page, locator);
     // A press within the repeat interval of the last one is ignored.
-    const enteredTime = await page.evaluate(() => Date.now());
-    await page.waitForFunction(
-      time => Date.now() > time,
-      enteredTime + REPEAT_INTERVAL_MS,
-    );
+    await waitForPageTime(page, REPEAT_INTERVAL_MS);
   }
   await page.keyboard.press('Space');
 }
