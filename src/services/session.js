@@ -1,8 +1,8 @@
 import { appendLogEntry } from '../storage/logTable';
 import { createLruCache } from '../storage/lruCache';
 
-/** Twice a 12-week report, which is queried again after every sync. */
-const MAX_DECODED_RECORD_COUNT = 6000;
+/** A class's records of today, which are read again after every sync. Past days come from history blocks. */
+const MAX_DECODED_RECORD_COUNT = 500;
 
 /**
  * Binds storage, the token and events to one profile. Once it is closed, work
