@@ -17,8 +17,8 @@ function getCombinedStatus(histories) {
 }
 
 /**
- * Returns `{status, report, isComplete}` for one activity, one area or all of them. It reads
- * the longest period once, so a change of `periodId` or `areaId` needs no query.
+ * Returns `{status, report, isComplete, hasTrials}` for one activity, one area or all of them.
+ * It reads the longest period once, so a change of `periodId` or `areaId` needs no query.
  */
 export function useReport({ studentId, periodId, areaId, activityId }) {
   const today = useToday();
@@ -55,5 +55,10 @@ export function useReport({ studentId, periodId, areaId, activityId }) {
     today,
   ]);
 
-  return { status, report, isComplete: trials.isComplete };
+  return {
+    status,
+    report,
+    isComplete: trials.isComplete,
+    hasTrials: trials.records.length > 0,
+  };
 }

@@ -9,11 +9,13 @@ import Text from '../Text';
 
 const BASE_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 120;
-const MARGIN = 8;
-const PADDING = 8;
+const MARGIN = 4;
+const HORIZONTAL_PADDING = 12;
 /** Up to this length the caption is one line, which leaves a board's first row visible. */
 const WORD_LENGTH = 10;
-const WORD_HEIGHT = 46;
+const WORD_HEIGHT = 42;
+/** Covers the tabs above a board, and no more. */
+const MIN_HEIGHT = 66;
 
 /**
  * Shows each utterance enlarged: with no Korean voice, together with a note for the
@@ -57,7 +59,7 @@ export default function SpeechCaption({ top, isBoard }) {
         size={44}
         color="onPrimary"
         align="center"
-        fitWidth={width - 2 * (MARGIN + PADDING)}
+        fitWidth={width - 2 * (MARGIN + HORIZONTAL_PADDING)}
         fitHeight={text.length <= WORD_LENGTH ? WORD_HEIGHT : height * 0.16}
       >
         {text}
@@ -68,7 +70,7 @@ export default function SpeechCaption({ top, isBoard }) {
           size={12}
           color="onPrimary"
           align="center"
-          maxScale={1.1}
+          maxScale={1}
         >
           {t('common.noVoiceNote')}
         </Text>
@@ -83,7 +85,10 @@ const createStyles = ({ colors }) =>
       position: 'absolute',
       left: MARGIN,
       right: MARGIN,
-      padding: PADDING,
+      minHeight: MIN_HEIGHT,
+      justifyContent: 'center',
+      paddingHorizontal: HORIZONTAL_PADDING,
+      paddingVertical: 3,
       borderRadius: RADII.large,
       backgroundColor: colors.adultBar,
       pointerEvents: 'none',

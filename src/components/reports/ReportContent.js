@@ -40,13 +40,20 @@ export function ReportPlaceholder({ status }) {
 }
 
 /** Wraps `children`, the report of a `useReport` result, in its notice and its footer. */
-export default function ReportContent({ status, isComplete, children }) {
+export default function ReportContent({
+  status,
+  isComplete,
+  hasTrials,
+  children,
+}) {
   const { t } = useTranslation();
+  const isOnline = useSelector(state => selectSyncStatus(state).isOnline);
+  const isAwaitingTrials = isOnline && !isComplete && !hasTrials;
   if (status !== 'ready') return <ReportPlaceholder status={status} />;
   return (
     <>
       <HistoryNotice isComplete={isComplete} />
-      {children}
+      {isAwaitingTrials ? <ReportPlaceholder status="loading" /> : children}
       <Text variant="caption" color="textSecondary" style={styles.footer}>
         {t('reports.disclaimer')}
       </Text>

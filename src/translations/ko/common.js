@@ -19,7 +19,7 @@ export default {
   stamped: '도장 받았어요',
   needsSignIn: '{{label}}, 다시 로그인해야 해요',
   longDateFormat: 'M월 D일 dddd',
-  noVoiceNote: '한국어 음성이 없어요. 어른 메뉴에서 설치 방법을 확인해 주세요.',
+  noVoiceNote: '한국어 음성이 없어요. 어른 메뉴에서 설치해 주세요.',
   sections: {
     today: '오늘',
     areas: '놀이',
