@@ -19,6 +19,8 @@ module.exports = defineConfig({
   outputDir: path.join(__dirname, 'test-results', process.env.E2E_RUN_ID),
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  // Tests spend much of their time waiting for speech and feedback.
+  workers: '100%',
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
